@@ -1,0 +1,10 @@
+export { createDatabase } from './database';
+export * as markerRepository from './markerRepository';
+export * as noteRepository from './noteRepository';
+export { forEachTrackPage, yieldToEventLoop } from './pagination';
+export { createPendingWrites } from './pendingWrites';
+export { readRallyGraph } from './rallyGraph';
+export * as rallyRepository from './rallyRepository';
+export * as regularityRepository from './regularityRepository';
+export * as trackRepository from './trackRepository';
+export * as tripRepository from './tripRepository';

@@ -1,0 +1,20 @@
+import { readMarkers } from './markerRepository';
+import { readNotes } from './noteRepository';
+import { readRally } from './rallyRepository';
+import { readTests } from './regularityRepository';
+import { readCorrections, readIntervalResets, readTaps } from './tripRepository';
+
+/** Reads every record of a rally except its track points, which are read in pages. */
+export async function readRallyGraph(connection, rallyId) {
+  const rally = await readRally(connection, rallyId);
+  if (!rally) throw new Error(`Rally ${rallyId} does not exist`);
+  return {
+    rally,
+    taps: await readTaps(connection, rallyId),
+    intervalResets: await readIntervalResets(connection, rallyId),
+    corrections: await readCorrections(connection, rallyId),
+    markers: await readMarkers(connection, rallyId),
+    notes: (await readNotes(connection, rallyId)).reverse(),
+    tests: await readTests(connection, rallyId),
+  };
+}

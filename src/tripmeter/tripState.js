@@ -1,0 +1,158 @@
+import { applyStep, createCounters } from './counters';
+import { applyEstimate, getExtrapolatedM, isMoving } from './estimate';
+import { evaluateFix } from './fixEvaluation';
+import { trackMovement } from './idle';
+import { createThumbnail, extendThumbnail } from './thumbnail';
+
+/** Valid fixes that must follow the first fix of a segment before it is trusted. */
+const CONFIRMATION_COUNT = 5;
+
+/** Sorts before every event time, and survives JSON and SQLite, unlike `-Infinity`. */
+export const BEFORE_ALL_EVENTS_T = Number.MIN_SAFE_INTEGER;
+
+/** Trip state is plain JSON, and a pure function of the rally's events in timestamp order. */
+export function createTripState(startedAt) {
+  return {
+    /** Time of the latest event applied. */
+    t: BEFORE_ALL_EVENTS_T,
+    startedAt,
+    /** The counters as they stood at `lastValidFix`. */
+    counters: createCounters(startedAt),
+    /** Taps since `lastValidFix`. They act on the estimate until the next valid fix. */
+    openTaps: [],
+    lastValidFix: null,
+    lastCountedFix: null,
+    /** The part of the step in progress that `counters` already include. */
+    deferredM: 0,
+    segmentIndex: -1,
+    confirmationsLeft: 0,
+    /** While a segment is unconfirmed: the state before it, and the track points since. */
+    fallback: null,
+    uncountedCause: null,
+    gapCount: 0,
+    idle: { sinceT: startedAt, reference: null },
+    firstPosition: null,
+    thumbnail: createThumbnail(),
+  };
+}
+
+function appendTap(state, tap) {
+  const { fallback, idle } = state;
+  return {
+    ...state,
+    t: tap.t,
+    openTaps: [...state.openTaps, tap],
+    idle: tap.type === 'resume' ? { ...idle, sinceT: tap.t } : idle,
+    fallback: fallback && { ...fallback, state: appendTap(fallback.state, tap) },
+  };
+}
+
+function applyTap(state, tap) {
+  const next = appendTap(state, tap);
+  return { state: next, points: [], tapResults: applyEstimate(next, tap.t).tapResults.slice(-1) };
+}
+
+function toTrackPoint({ t, lat, lon, accuracyM, speedMps }, segmentIndex, counted) {
+  return { t, lat, lon, accuracyM, speedMps, segmentIndex, counted };
+}
+
+function overlapsPause({ counters, openTaps, lastCountedFix }) {
+  const resume = openTaps.find(({ type }) => type === 'resume');
+  if (openTaps.some(({ type }) => type === 'pause')) return true;
+  return resume ? resume.t > lastCountedFix?.t : counters.status === 'paused';
+}
+
+/**
+ * Spreads `distanceM` over the time from the last valid fix to `fix`. Of an interrupted step,
+ * only what the estimate showed is counted.
+ */
+function settleStep(state, fix, distanceM, isInterrupted) {
+  const startT = state.counters.t;
+  return applyStep(state.counters, state.openTaps, fix.t, (t) => {
+    const drivenM = t >= fix.t ? distanceM : (distanceM * (t - startT)) / (fix.t - startT);
+    if (!isInterrupted) return { countedM: drivenM, uncountedM: 0 };
+    const countedM = getExtrapolatedM(state, t);
+    return { countedM, uncountedM: Math.max(0, drivenM - countedM) };
+  });
+}
+
+function trackConfirmation(state, point, isAfterGap) {
+  if (isAfterGap) {
+    const fallback = { state: { ...state, fallback: null }, points: [point] };
+    return { confirmationsLeft: CONFIRMATION_COUNT, fallback: state.lastValidFix && fallback };
+  }
+  const confirmationsLeft = Math.max(0, state.confirmationsLeft - 1);
+  const fallback = confirmationsLeft > 0 ? state.fallback : null;
+  return {
+    confirmationsLeft,
+    fallback: fallback && { ...fallback, points: [...fallback.points, point] },
+  };
+}
+
+function getUncountedCause(state, fix, verdict, isPauseStep) {
+  if (isPauseStep) return { type: 'pause' };
+  if (verdict === 'longGap') return { type: 'gap', durationMs: fix.t - state.lastValidFix.t };
+  return state.uncountedCause;
+}
+
+function applyValidFix(state, fix, { verdict, stepM }) {
+  const isAfterGap = verdict === 'segmentStart' || verdict === 'longGap';
+  const startsSegment = isAfterGap || state.openTaps.some(({ type }) => type === 'resume');
+  const isDeferred = verdict === 'deferred' && !startsSegment;
+  const isPauseStep = overlapsPause(state);
+
+  const stepProgressM = isDeferred && !isMoving(fix) ? state.deferredM : stepM;
+  const distanceM = stepProgressM - state.deferredM;
+  const { counters, tapResults } = settleStep(state, fix, distanceM, isAfterGap || isPauseStep);
+
+  const segmentIndex = state.segmentIndex + (startsSegment ? 1 : 0);
+  const point = toTrackPoint(fix, segmentIndex, !isDeferred && counters.status === 'running');
+  const next = {
+    ...state,
+    ...trackConfirmation(state, point, isAfterGap),
+    t: fix.t,
+    counters,
+    openTaps: [],
+    lastValidFix: fix,
+    lastCountedFix: isDeferred ? state.lastCountedFix : fix,
+    deferredM: isDeferred ? stepProgressM : 0,
+    segmentIndex,
+    uncountedCause: getUncountedCause(state, fix, verdict, isPauseStep),
+    gapCount: state.gapCount + (verdict === 'longGap' && !isPauseStep ? 1 : 0),
+    idle: trackMovement(state.idle, fix),
+    firstPosition: state.firstPosition ?? { lat: fix.lat, lon: fix.lon },
+    thumbnail: point.counted
+      ? extendThumbnail(state.thumbnail, point, counters.measuredM)
+      : state.thumbnail,
+  };
+  return { state: next, points: [point], tapResults };
+}
+
+function rejectFix(state, fix) {
+  const point = toTrackPoint(fix, state.segmentIndex, false);
+  return { state: { ...state, t: fix.t }, points: [point], tapResults: [] };
+}
+
+function rollBackSegment({ fallback }, fix) {
+  const outcome = applyFix(fallback.state, fix);
+  const discardedPoints = fallback.points.map((point) => ({ ...point, counted: false }));
+  return { ...outcome, points: [...discardedPoints, ...outcome.points] };
+}
+
+function applyFix(state, fix) {
+  if (state.openTaps.some(({ type }) => type === 'stop')) return rejectFix(state, fix);
+  const evaluation = evaluateFix(state, fix);
+  if (evaluation.verdict === 'rejected') return rejectFix(state, fix);
+  if (evaluation.verdict === 'rollback') return rollBackSegment(state, fix);
+  return applyValidFix(state, fix, evaluation);
+}
+
+/**
+ * Applies the next fix or tap in timestamp order.
+ *
+ * @returns {{ state: object, points: object[], tapResults: object[] }} The next state, with the
+ *   track points and tap results that the event created or revised.
+ */
+export function applyEvent(state, event) {
+  return event.type === 'fix' ? applyFix(state, event) : applyTap(state, event);
+}
