@@ -1,0 +1,4 @@
+export * from './distance';
+export * from './text';
+export * from './time';
+export * from './typedDistance';

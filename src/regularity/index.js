@@ -1,0 +1,3 @@
+export * from './results';
+export * from './run';
+export * from './targets';

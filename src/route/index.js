@@ -1,0 +1,3 @@
+export * from './projection';
+export * from './region';
+export { createRouteLoader } from './routeLoader';
