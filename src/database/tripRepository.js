@@ -139,3 +139,11 @@ export async function writeTripUpdate(connection, rallyId, update) {
   if (update.firstPosition) await fillMissingPositions(connection, rallyId, update.firstPosition);
   if (update.addedTap?.type === 'stop') await finishRunningRuns(connection, rallyId);
 }
+
+export async function countTotalCorrections(connection, rallyId) {
+  const { correctionCount } = await connection.getFirstAsync(
+    `SELECT COUNT(*) AS correctionCount FROM corrections WHERE rallyId = ? AND target = 'total'`,
+    [rallyId],
+  );
+  return correctionCount;
+}

@@ -1,3 +1,5 @@
 export * from './projection';
 export * from './region';
+export * from './thumbnailPath';
+export * from './viewport';
 export { createRouteLoader } from './routeLoader';

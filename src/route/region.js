@@ -42,3 +42,17 @@ export function getBoundingRegion(positions) {
 export function getRegionAround({ lat, lon }, spanDeg) {
   return { lat, lon, latDelta: spanDeg, lonDelta: spanDeg };
 }
+
+export function getRegionCorners({ lat, lon, latDelta, lonDelta }) {
+  return [
+    { lat: lat - latDelta / 2, lon: lon - lonDelta / 2 },
+    { lat: lat + latDelta / 2, lon: lon + lonDelta / 2 },
+  ];
+}
+
+/** Returns a coarse region that contains `region`, and stays the same while it moves a little. */
+export function snapRegion({ lat, lon, latDelta, lonDelta }) {
+  const stepDeg = 2 ** Math.ceil(Math.log2(Math.max(latDelta, lonDelta, MIN_SPAN_DEG)));
+  const snap = (degrees) => Math.round(degrees / stepDeg) * stepDeg;
+  return getRegionAround({ lat: snap(lat), lon: snap(lon) }, 2 * stepDeg);
+}
