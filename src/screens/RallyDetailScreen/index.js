@@ -1,0 +1,1 @@
+export { RallyDetailScreen } from './RallyDetailScreen';

@@ -1,0 +1,1 @@
+export { TestEditorScreen } from './TestEditorScreen';

@@ -1,0 +1,1 @@
+export { TestListScreen } from './TestListScreen';
