@@ -48,7 +48,7 @@ export function createMountainRoad(seed) {
     return valleyDeg + createRandom(`${seed}:heading:${bendIndex}`).sampleUniform(-55, 55);
   }
 
-  return (index) => {
+  function createSection(index) {
     const { sampleUniform } = createRandom(`${seed}:section:${index}`);
     const bendIndex = Math.floor(index / 2);
     if (index % 2 === 1) {
@@ -61,5 +61,8 @@ export function createMountainRoad(seed) {
       speedMps: sampleUniform(15, 21),
       stopMs: bendIndex % 16 === 15 ? 12_000 : 0,
     };
-  };
+  }
+
+  const sections = [];
+  return (index) => (sections[index] ??= createSection(index));
 }
