@@ -40,10 +40,11 @@ export function getTownSection(index) {
 }
 
 export function createMountainRoad(seed) {
+  const curvatureDeg = createRandom(seed).sampleUniform(-1.2, 1.2);
   const isHairpin = (bendIndex) => bendIndex % 24 >= 9 && bendIndex % 24 < 14;
 
   function getHeadingDeg(bendIndex) {
-    const valleyDeg = 45 * Math.sin(bendIndex / 9);
+    const valleyDeg = 60 * Math.sin(bendIndex / 7) + curvatureDeg * bendIndex;
     if (isHairpin(bendIndex)) return valleyDeg + (bendIndex % 2 === 0 ? 78 : -78);
     return valleyDeg + createRandom(`${seed}:heading:${bendIndex}`).sampleUniform(-55, 55);
   }

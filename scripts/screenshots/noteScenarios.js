@@ -66,14 +66,14 @@ async function captureMap(app, capture) {
   await app.tap('common.close');
   await app.fillField('search.placeholder', 'mo');
   await capture('search-too-short');
-  await app.fillField('search.placeholder', 'mouline');
+  await app.fillField('search.placeholder', 'breil');
   await app
-    .findButton(/Moulinet/)
+    .findButton(/Breil-sur-Roya/)
     .first()
     .waitFor();
   await capture('search-results');
   await app
-    .findButton(/Moulinet/)
+    .findButton(/Breil-sur-Roya/)
     .first()
     .click();
   await capture('search-chosen');

@@ -6,7 +6,7 @@ async function scrollToTop(locator) {
 
 async function captureRallyDetail(app, capture) {
   await app.tapButton(/Col de Turini/);
-  await app.findText('Sospel').waitFor();
+  await app.findText(/^(Sospel|Menton|Tende|Lantosque)$/).waitFor();
   await capture('detail');
   await scrollToTop(app.findText(app.t('notes.title')));
   await capture('detail-notes');

@@ -122,7 +122,7 @@ export const english = {
     toNormal: 'Switch to normal mode',
   },
   messages: {
-    saveFailed: 'Could not save. Nothing is lost; trying again',
+    saveFailed: 'Could not save. Kept in memory; trying again',
     paused: 'Paused · distance is not counted',
     pausedUncounted: 'Paused · {{distance}} not counted',
     gapCause: 'No GPS for {{duration}}.',

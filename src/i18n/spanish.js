@@ -122,7 +122,7 @@ export const spanish = {
     toNormal: 'Cambiar al modo normal',
   },
   messages: {
-    saveFailed: 'No se pudo guardar. Nada se pierde; reintentando',
+    saveFailed: 'No se pudo guardar. Sigue en memoria; reintentando',
     paused: 'En pausa · la distancia no se cuenta',
     pausedUncounted: 'En pausa · {{distance}} sin contar',
     gapCause: 'Sin GPS durante {{duration}}.',

@@ -1,7 +1,7 @@
 const PREFIX_MATCH_COUNT = 50;
 const NEARBY_NAME_COUNT = 300;
 const NEARBY_SPAN_DEG = 0.6;
-const REGION_PLACE_COUNT = 40;
+const LABEL_GRID_SIZE = 16;
 
 const PLACE_COLUMNS = 'id, searchKey, name, lat, lon, population, regionId';
 const SQUARED_DISTANCE = '(lat - $lat) * (lat - $lat) + (lon - $lon) * (lon - $lon) * $lonWeight';
@@ -42,12 +42,15 @@ export async function readRegion(connection, regionId) {
   return { name, countryNames: JSON.parse(countryNames) };
 }
 
-/** Returns the largest places within a map region, largest first. */
+/** Returns the largest place in each cell of a grid over a map region, largest first. */
 export function readLargestPlaces(connection, { lat, lon, latDelta, lonDelta }) {
   return connection.getAllAsync(
-    `SELECT id, name, lat, lon FROM places
-     WHERE lat BETWEEN ? AND ? AND lon BETWEEN ? AND ? AND NOT isAlternate
-     ORDER BY population DESC LIMIT ${REGION_PLACE_COUNT}`,
-    [lat - latDelta / 2, lat + latDelta / 2, lon - lonDelta / 2, lon + lonDelta / 2],
+    `SELECT id, name, lat, lon, MAX(population) AS maxPopulation FROM places
+     WHERE lat BETWEEN $south AND $south + $height AND lon BETWEEN $west AND $west + $width
+       AND NOT isAlternate
+     GROUP BY CAST((lat - $south) / $height * ${LABEL_GRID_SIZE} AS INTEGER),
+       CAST((lon - $west) / $width * ${LABEL_GRID_SIZE} AS INTEGER)
+     ORDER BY maxPopulation DESC`,
+    { $south: lat - latDelta / 2, $west: lon - lonDelta / 2, $height: latDelta, $width: lonDelta },
   );
 }

@@ -13,7 +13,6 @@ import {
 import { getRegionAround } from '../route';
 
 const PIN_SPAN_DEG = 0.012;
-const PIN_CARD_HEIGHT = 300;
 
 /** An ended rally on a full-screen map. `route.params.pinKey` opens it at one pin. */
 export function RallyMapScreen({ route: { params } }) {
@@ -22,7 +21,7 @@ export function RallyMapScreen({ route: { params } }) {
   /** Undefined until the user moves the camera; null after a pan. */
   const [chosenTarget, setChosenTarget] = useState();
   const selectedPin = pins.find(({ key }) => key === selectedKey);
-  const padding = useMapPadding(selectedPin ? PIN_CARD_HEIGHT : 0);
+  const padding = useMapPadding(0, selectedPin);
 
   const { lat, lon } = pins.find(({ key }) => key === params.pinKey) ?? {};
   const pinRegion = useMemo(

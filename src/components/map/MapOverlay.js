@@ -6,12 +6,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { IconButton } from '../Button';
 
+/** An estimate is enough: it only keeps the selected pin clear of its card. */
+function getPinCardHeight(pin) {
+  if (!pin) return 0;
+  return pin.record.photoUri ? 300 : 180;
+}
+
 /** Returns the map padding under a `MapOverlay` whose fixed footer is `footerHeight` high. */
-export function useMapPadding(footerHeight) {
+export function useMapPadding(footerHeight, selectedPin) {
   const insets = useSafeAreaInsets();
   return {
     top: insets.top + MIN_TOUCH_SIZE + spacing.sm,
-    bottom: insets.bottom + spacing.sm + footerHeight,
+    bottom: insets.bottom + spacing.sm + footerHeight + getPinCardHeight(selectedPin),
   };
 }
 

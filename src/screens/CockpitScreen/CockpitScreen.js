@@ -59,7 +59,7 @@ function CockpitPager({ geometry, onCorrect }) {
 }
 
 /** The large targets are siblings above the pager, because the pager cancels a sliding tap. */
-function CockpitTargets({ geometry }) {
+function CockpitTargets({ geometry, hasMessageRow }) {
   const dispatch = useDispatch();
   const { mode, layout } = useSelector(selectCockpit);
   const handleSwipe = (direction) =>
@@ -71,7 +71,7 @@ function CockpitTargets({ geometry }) {
       ) : null}
       <View style={styles.opaque}>
         <View style={[styles.messageRow, { height: geometry.messageRowHeight }]}>
-          <CockpitMessageRow />
+          {hasMessageRow ? <CockpitMessageRow /> : null}
         </View>
         <ResetTarget
           isLarge={mode === 'normal' && layout === 'driver'}
@@ -97,7 +97,7 @@ function Cockpit({ size }) {
           <CockpitHeader geometry={geometry} onStop={() => setIsStopping(true)} />
           <CockpitPager geometry={geometry} onCorrect={setCorrectionTarget} />
         </View>
-        <CockpitTargets geometry={geometry} />
+        <CockpitTargets geometry={geometry} hasMessageRow={correctionTarget === null} />
       </View>
       {correctionTarget ? (
         <CorrectDistanceSheet

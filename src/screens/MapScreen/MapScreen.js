@@ -73,7 +73,6 @@ function LiveMap() {
   const route = useRallyRoute(rallyId);
   const rallyPins = useRallyPins(rallyId);
   const camera = useLiveCamera(position);
-  const padding = useMapPadding(MAP_READOUT_HEIGHT + spacing.sm + MESSAGE_BAR_HEIGHT);
   const [search, setSearch] = useState(NO_SEARCH);
   const [selectedKey, setSelectedKey] = useState(null);
   const [correctionTarget, setCorrectionTarget] = useState(null);
@@ -81,6 +80,7 @@ function LiveMap() {
   const transientPins = useTransientPins(position, search.place);
   const pins = useMemo(() => [...transientPins, ...rallyPins], [transientPins, rallyPins]);
   const selectedPin = rallyPins.find(({ key }) => key === selectedKey);
+  const padding = useMapPadding(MAP_READOUT_HEIGHT + spacing.sm + MESSAGE_BAR_HEIGHT, selectedPin);
 
   const selectPin = useCallback((key) => {
     Keyboard.dismiss();
@@ -118,7 +118,7 @@ function LiveMap() {
     <>
       <RouteMap
         initialRegion={camera.initialRegion}
-        target={camera.target}
+        target={selectedPin ?? camera.target}
         chunks={route.chunks}
         pins={pins}
         padding={padding}
