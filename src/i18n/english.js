@@ -211,7 +211,7 @@ export const english = {
   marker: {
     addLabel: 'Label',
     labelTitle: 'Label this marker',
-    label: 'Label',
+    label: 'Marker label',
     deleteBody: 'The marker is removed from this rally.',
   },
   notes: {

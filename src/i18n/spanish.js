@@ -211,7 +211,7 @@ export const spanish = {
   marker: {
     addLabel: 'Etiquetar',
     labelTitle: 'Etiquetar este marcador',
-    label: 'Etiqueta',
+    label: 'Etiqueta del marcador',
     deleteBody: 'El marcador se quitará de este rally.',
   },
   notes: {

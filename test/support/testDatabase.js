@@ -5,7 +5,7 @@ import { createDatabase } from '../../src/database';
 /** Real, in-memory SQLite, with switches for faults and a log of the queries that the app runs. */
 export function createTestDatabase() {
   const connection = openNodeConnection();
-  const faults = { failWrites: false, failReads: false, failOpen: false };
+  const faults = { failWrites: false, failReads: false };
   const queryLog = [];
 
   function observeReads(method) {
@@ -18,7 +18,6 @@ export function createTestDatabase() {
   }
 
   const database = createDatabase(async () => {
-    if (faults.failOpen) throw new Error('unable to open database file');
     return {
       ...injectWriteFaults(connection, () => faults.failWrites),
       getAllAsync: observeReads('getAllAsync'),
