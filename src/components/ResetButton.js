@@ -13,7 +13,7 @@ export function ResetButton({ style, ...targetProps }) {
   return (
     <TapTarget
       label={t('cockpit.resetLabel')}
-      onTap={() => dispatch(resetInterval())}
+      onTap={(landedAt) => dispatch(resetInterval(landedAt))}
       style={[styles.button, style]}
       {...targetProps}
     />

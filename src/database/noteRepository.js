@@ -8,14 +8,19 @@ export function readNotes(connection, rallyId) {
   );
 }
 
-/** An existing note keeps its position, distances and creation time. */
+/**
+ * An existing note keeps its position, distances and creation time. Removing its photo changes no
+ * other field, not even `updatedAt`.
+ */
 export function upsertNote(connection, note) {
   return insertRows(
     connection,
     'notes',
     [note],
     `ON CONFLICT (id) DO UPDATE SET type = excluded.type, text = excluded.text,
-       photoUri = excluded.photoUri, updatedAt = excluded.updatedAt`,
+       photoUri = excluded.photoUri,
+       updatedAt = IIF(type = excluded.type AND text = excluded.text AND excluded.photoUri IS NULL,
+         updatedAt, excluded.updatedAt)`,
   );
 }
 
@@ -23,13 +28,13 @@ export async function deleteNote(connection, noteId) {
   await connection.runAsync('DELETE FROM notes WHERE id = ?', [noteId]);
 }
 
-/** Pins the notes that were written before the rally's first valid fix. */
-export async function fillMissingPositions(connection, rallyId, { lat, lon }) {
-  await connection.runAsync('UPDATE notes SET lat = ?, lon = ? WHERE rallyId = ? AND lat IS NULL', [
-    lat,
-    lon,
-    rallyId,
-  ]);
+/** Moves the notes that have no position, or the superseded first position `from`, to `to`. */
+export async function moveToFirstPosition(connection, rallyId, { from, to }) {
+  await connection.runAsync(
+    `UPDATE notes SET lat = ?, lon = ?
+     WHERE rallyId = ? AND (lat IS NULL OR (lat = ? AND lon = ?))`,
+    [to.lat, to.lon, rallyId, from?.lat ?? null, from?.lon ?? null],
+  );
 }
 
 export async function readPhotoFileNames(connection) {

@@ -1,5 +1,5 @@
 import { insertRows } from './insertRows';
-import { fillMissingPositions } from './noteRepository';
+import { moveToFirstPosition } from './noteRepository';
 import { finishRunningRuns } from './regularityRepository';
 import { readTrackRange, upsertTrackPoints } from './trackRepository';
 
@@ -136,7 +136,9 @@ export async function writeTripUpdate(connection, rallyId, update) {
   for (const result of update.tapResults) await writeTapResult(connection, rallyId, result);
   await writeSnapshots(connection, rallyId, update);
   await writeRallyTotals(connection, rallyId, update);
-  if (update.firstPosition) await fillMissingPositions(connection, rallyId, update.firstPosition);
+  if (update.firstPositionChange) {
+    await moveToFirstPosition(connection, rallyId, update.firstPositionChange);
+  }
   if (update.addedTap?.type === 'stop') await finishRunningRuns(connection, rallyId);
 }
 

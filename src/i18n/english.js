@@ -241,6 +241,7 @@ export const english = {
     pinnedAt: 'Pinned at {{distance}}',
     interval: 'interval {{distance}}',
     awaitingPosition: 'It gets its position with the first GPS signal',
+    stalePosition: 'No GPS: this is the last known position',
     noPosition: 'No position was recorded',
     save: 'Save note',
     delete: 'Delete note',

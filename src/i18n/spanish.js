@@ -241,6 +241,7 @@ export const spanish = {
     pinnedAt: 'Anotada en {{distance}}',
     interval: 'parcial {{distance}}',
     awaitingPosition: 'Tendrá posición con la primera señal GPS',
+    stalePosition: 'Sin GPS: es la última posición conocida',
     noPosition: 'No se registró ninguna posición',
     save: 'Guardar nota',
     delete: 'Borrar nota',

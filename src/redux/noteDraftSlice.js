@@ -3,9 +3,9 @@ import { createSlice } from '@reduxjs/toolkit';
 /** The note form's content. Persisted, because Android may end the app while the camera is open. */
 export const noteDraftSlice = createSlice({
   name: 'noteDraft',
-  initialState: { note: null, isNew: false, isDirty: false },
+  initialState: { note: null, isNew: false, isDirty: false, isPositionStale: false },
   reducers: {
-    draftOpened: (_, { payload: { note, isNew } }) => ({ note, isNew, isDirty: false }),
+    draftOpened: (_, { payload }) => ({ ...noteDraftSlice.getInitialState(), ...payload }),
     draftChanged(state, { payload }) {
       if (!state.note) return;
       Object.assign(state.note, payload);

@@ -1,4 +1,5 @@
 import { noteRepository, rallyRepository } from '../database';
+import { getGpsStatus } from '../tripmeter';
 import { deleteUnusedFiles } from './fileThunks';
 import { showToast } from './messagesSlice';
 import { draftChanged, draftClosed, draftOpened, selectNoteDraft } from './noteDraftSlice';
@@ -7,7 +8,7 @@ import { invalidateTags } from './queries';
 /** The note takes its position and distances now, however long the form stays open. */
 export function openNewNote() {
   return (dispatch, _, { recorder, clock, generateId }) => {
-    const { rally, trip } = recorder.getState();
+    const { rally, trip, lastFixReceivedAt } = recorder.getState();
     const { totalM, intervalM } = recorder.getReading();
     const note = {
       id: generateId(),
@@ -21,7 +22,8 @@ export function openNewNote() {
       intervalMAt: intervalM,
       createdAt: clock.now(),
     };
-    dispatch(draftOpened({ note, isNew: true }));
+    const isPositionStale = getGpsStatus(lastFixReceivedAt, clock.now()) === 'lost';
+    dispatch(draftOpened({ note, isNew: true, isPositionStale }));
   };
 }
 

@@ -7,7 +7,7 @@ import {
   skipWaypoint,
   startRun,
 } from '../regularity';
-import { DOUBLE_TAP_MS } from '../tripmeter';
+import { isDoubleTap } from '../tripmeter';
 import { cockpitChanged } from './cockpitSlice';
 import { confirmTap } from './feedbackThunks';
 import { offerUndo } from './messagesSlice';
@@ -19,6 +19,7 @@ import {
   selectCurrentTest,
   selectRegularity,
   selectRunningRun,
+  testRearmed,
   testsLoaded,
   testsLoadFailed,
 } from './regularitySlice';
@@ -102,11 +103,27 @@ function describeRunChange(i18n, previousRun, run) {
   return i18n.t('undo.waypoint', { number, delta: formatTimeDelta(deltaMs), direction });
 }
 
-function changeRun(previousRun, run, t) {
-  return (dispatch, getState, { i18n }) => {
-    const { lastTapAt } = selectRegularity(getState());
-    if (lastTapAt !== null && Math.abs(t - lastTapAt) <= DOUBLE_TAP_MS) return;
+/** Returns false for a tap that follows the previous one too closely. */
+function registerTap(t) {
+  return (dispatch, getState) => {
+    if (isDoubleTap(selectRegularity(getState()).lastTapAt, t)) return false;
     dispatch(chronometerTapped(t));
+    return true;
+  };
+}
+
+/** "Run again" and "Next" replace FINISH and are replaced by START, so they share its guard. */
+export function armTest(testId) {
+  return (dispatch, _, { clock }) => {
+    if (!dispatch(registerTap(clock.now()))) return;
+    dispatch(chooseTest(testId));
+    dispatch(testRearmed(testId));
+  };
+}
+
+function changeRun(previousRun, run, t) {
+  return (dispatch, _, { i18n }) => {
+    if (!dispatch(registerTap(t))) return;
     dispatch(storeRun(run));
     dispatch(confirmTap());
     const text = describeRunChange(i18n, previousRun, run);

@@ -43,25 +43,29 @@ export function stopRally() {
 }
 
 /**
- * Runs an undoable tap and offers its undo. `getMessage` receives the reading before the tap.
- * Resolves to false if the recorder ignored the tap.
+ * Runs an undoable tap and offers its undo. `getMessage` receives the reading before the tap, the
+ * units, and the reading after it. Resolves to false if the recorder ignored the tap.
  */
 function recordUndoableTap(recordTap, icon, getMessage) {
   return async (dispatch, getState, { recorder, i18n }) => {
     const reading = recorder.getReading();
     if (!(await recordTap(recorder))) return false;
-    const [translationKey, distance] = getMessage(reading, selectUnits(getState()));
+    const [translationKey, distance] = getMessage(
+      reading,
+      selectUnits(getState()),
+      recorder.getReading(),
+    );
     dispatch(confirmTap());
     dispatch(offerUndo({ kind: 'trip', icon, text: i18n.t(translationKey, { distance }) }));
     return true;
   };
 }
 
-export function resetInterval() {
+export function resetInterval(t) {
   return recordUndoableTap(
-    (recorder) => recorder.resetInterval(),
+    (recorder) => recorder.resetInterval({ t }),
     'restore',
-    ({ intervalM }, units) => ['undo.reset', formatDistanceWithUnit(intervalM, units)],
+    (_, units, { lastIntervalM }) => ['undo.reset', formatDistanceWithUnit(lastIntervalM, units)],
   );
 }
 

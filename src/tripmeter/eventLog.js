@@ -8,6 +8,10 @@ function compareEvents(a, b) {
   return a.t - b.t || (a.sequence ?? 0) - (b.sequence ?? 0);
 }
 
+export function getEarliestT(events) {
+  return events.reduce((earliestT, { t }) => Math.min(earliestT, t), Infinity);
+}
+
 function toFix({ t, lat, lon, accuracyM, speedMps }) {
   return { type: 'fix', t, lat, lon, accuracyM, speedMps };
 }

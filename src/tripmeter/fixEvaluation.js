@@ -53,7 +53,7 @@ function isStepDeferred(lastCountedFix, fix, stepM) {
  *
  * - `rejected`: the fix changes nothing.
  * - `rollback`: the fix contradicts an unconfirmed segment; evaluate it against `state.fallback`.
- * - `segmentStart`: the fix has no usable predecessor.
+ * - `segmentStart`: the fix is the first, or contradicts the unconfirmed first segment.
  * - `longGap`: the fix starts a segment, and its step is uncounted distance.
  * - `deferred`: the fix is valid, and a later step covers its distance.
  * - `counted`: the step counts.
@@ -75,7 +75,7 @@ export function evaluateFix(state, fix) {
     lastCountedFix.t === lastValidFix.t ? displacementM : getDistanceM(lastCountedFix, fix);
   if (elapsedMs >= LONG_GAP_MS) {
     const isIgnored = isJump || displacementM <= MIN_GAP_DISTANCE_M;
-    return isIgnored ? SEGMENT_START : { verdict: 'longGap', stepM };
+    return { verdict: 'longGap', stepM: isIgnored ? 0 : stepM };
   }
   if (isJump) return state.confirmationsLeft > 0 ? SEGMENT_START : REJECTED;
   return { verdict: isStepDeferred(lastCountedFix, fix, stepM) ? 'deferred' : 'counted', stepM };

@@ -1,8 +1,8 @@
 import { trackRepository, tripRepository } from '../database';
-import { createEventLog } from './eventLog';
+import { createEventLog, getEarliestT } from './eventLog';
 import { getIdleExpiry } from './idle';
 import { getReading } from './reading';
-import { createTripState } from './tripState';
+import { applyEvent, createTripState } from './tripState';
 
 const UNDOABLE_TAP_TYPES = [
   'reset',
@@ -45,6 +45,7 @@ export function createRallySession(sessionData, { database, pendingWrites, clock
   const { rally } = sessionData;
   const log = createEventLog(sessionData.history);
   const undoStack = [];
+  let lateFixes = [];
   let lastSequence = sessionData.lastSequence;
   /** Undoable taps up to this sequence are in the database and not in `undoStack`. */
   let storedUndoSequence = lastSequence;
@@ -72,7 +73,10 @@ export function createRallySession(sessionData, { database, pendingWrites, clock
       gapCount: state.gapCount,
       lastFixAt: state.lastValidFix?.t ?? null,
       thumbnail: state.thumbnail === previous.thumbnail ? null : state.thumbnail.points,
-      firstPosition: previous.firstPosition ? null : state.firstPosition,
+      firstPositionChange:
+        state.firstPosition === previous.firstPosition
+          ? null
+          : { from: previous.firstPosition, to: state.firstPosition },
     };
     pendingWrites.add(rally.id, (connection) =>
       tripRepository.writeTripUpdate(connection, rally.id, update),
@@ -82,7 +86,9 @@ export function createRallySession(sessionData, { database, pendingWrites, clock
 
   async function addTap(fields) {
     lastSequence += 1;
-    const tap = { ...fields, t: Math.round(fields.t ?? clock.now()), sequence: lastSequence };
+    // The phone's clock can be set back, and no step exists before START to hold a tap.
+    const t = Math.max(Math.round(fields.t ?? clock.now()), rally.startedAt);
+    const tap = { ...fields, t, sequence: lastSequence };
     while (tap.t <= log.getStartT()) await extendLog(tap.t);
     if (UNDOABLE_TAP_TYPES.includes(tap.type)) undoStack.push(tap);
     changeLog(() => log.addEvents([tap]), { addedTap: tap });
@@ -111,16 +117,15 @@ export function createRallySession(sessionData, { database, pendingWrites, clock
   }
 
   function addFixBatch(fixes) {
+    if (fixes.length === 0) return;
     const { endedAt } = getCurrentReading();
     const fixesBeforeEnd = endedAt === null ? fixes : fixes.filter(({ t }) => t <= endedAt);
     changeLog(() => log.addEvents(fixesBeforeEnd));
   }
 
-  /** Adds `fixes`, which must be sorted by time. */
-  async function addFixes(fixes) {
-    while (fixes[0].t <= log.getStartT()) await extendLog(fixes[0].t);
+  function addCoveredFixes(fixes) {
     let batch = [];
-    for (const fix of fixes) {
+    for (const fix of fixes.sort((a, b) => a.t - b.t)) {
       // Only the fixes before this one can show that the car has moved in the meantime.
       if (getIdleExpiry(log.getState().idle, fix.t) !== null) {
         addFixBatch(batch);
@@ -130,6 +135,26 @@ export function createRallySession(sessionData, { database, pendingWrites, clock
       batch.push(fix);
     }
     addFixBatch(batch);
+  }
+
+  /** A fix from before START changes nothing, so it is stored without replaying the rally. */
+  function storeCachedFixes(fixes) {
+    if (fixes.length === 0) return;
+    const points = fixes.flatMap((fix) => applyEvent(createTripState(rally.startedAt), fix).points);
+    pendingWrites.add(rally.id, (connection) =>
+      trackRepository.upsertTrackPoints(connection, rally.id, points),
+    );
+  }
+
+  /** Fixes older than the log wait in `lateFixes` for a read, and never hold up newer ones. */
+  async function addFixes(fixes) {
+    const olderFixes = fixes.filter(({ t }) => t <= log.getStartT());
+    addCoveredFixes(fixes.filter(({ t }) => t > log.getStartT()));
+    storeCachedFixes(olderFixes.filter(({ t }) => t < rally.startedAt));
+    lateFixes = lateFixes.concat(olderFixes.filter(({ t }) => t >= rally.startedAt));
+
+    while (getEarliestT(lateFixes) <= log.getStartT()) await extendLog(getEarliestT(lateFixes));
+    addCoveredFixes(lateFixes.splice(0));
   }
 
   /** Returns the next page of counted points later than `afterT`, unwritten ones included. */

@@ -1,12 +1,19 @@
 import EventEmitter from 'eventemitter3';
 
 import { createPendingWrites, rallyRepository } from '../database';
+import { getEarliestT } from './eventLog';
 import { normalizeFix } from './fixEvaluation';
 import { getIdleExpiry } from './idle';
 import { createRallySession, createSessionData, readSessionData } from './rallySession';
 
-/** A second tap this soon after the first is a bounce of the finger. */
-export const DOUBLE_TAP_MS = 300;
+/** A second tap this soon after the first is unintended. */
+const DOUBLE_TAP_MS = 300;
+// A fix dated further ahead is corrupt, and would advance the stage time or end the rally.
+const MAX_CLOCK_SKEW_MS = 120_000;
+
+export function isDoubleTap(previousT, t) {
+  return previousT !== null && Math.abs(t - previousT) <= DOUBLE_TAP_MS;
+}
 
 /**
  * Runs the tripmeter rules for the current rally. There is one recorder per JavaScript runtime,
@@ -22,14 +29,12 @@ export function createRecorder({ database, clock, generateId }) {
   /** An ended rally stays here until the next one starts, so that it still takes late fixes. */
   let session = null;
   let openPromise = null;
-  /** Fixes that could not be applied because a read failed. */
+  /** Fixes that wait for the active rally to load. */
   let unappliedFixes = [];
 
   function handleSessionChange(points) {
     events.emit('change');
-    if (points.length === 0) return;
-    const earliestT = points.reduce((minimumT, { t }) => Math.min(minimumT, t), Infinity);
-    events.emit('track', earliestT);
+    if (points.length > 0) events.emit('track', getEarliestT(points));
   }
 
   function setSession(sessionData) {
@@ -68,15 +73,12 @@ export function createRecorder({ database, clock, generateId }) {
   }
 
   async function recordFixes(locations) {
-    const fixes = [...unappliedFixes, ...locations.map(normalizeFix).filter(Boolean)];
-    unappliedFixes = [];
-    try {
-      await open();
-      if (fixes.length > 0) await session?.addFixes(fixes.sort((a, b) => a.t - b.t));
-    } catch (error) {
-      unappliedFixes = unappliedFixes.concat(fixes);
-      throw error;
-    }
+    const latestT = clock.now() + MAX_CLOCK_SKEW_MS;
+    const fixes = locations.map(normalizeFix).filter((fix) => fix?.t <= latestT);
+    unappliedFixes = unappliedFixes.concat(fixes);
+    await open();
+    const batch = unappliedFixes.splice(0);
+    await session?.addFixes(batch);
     await pendingWrites.flush();
   }
 
@@ -101,11 +103,12 @@ export function createRecorder({ database, clock, generateId }) {
     if (isActive()) await session.undoTap();
   }
 
-  function isResetAllowed({ lastResetAt }) {
-    return lastResetAt === null || Math.abs(clock.now() - lastResetAt) > DOUBLE_TAP_MS;
+  /** `t` is when the finger landed, which is when the car passed the reference. */
+  function resetInterval({ t = clock.now() } = {}) {
+    return recordTap({ type: 'reset', t }, ({ lastResetAt }) => !isDoubleTap(lastResetAt, t));
   }
 
-  /** Forgets a rally that was deleted from the database. */
+  /** Releases a rally that was deleted from the database. */
   function discardRally(rallyId) {
     pendingWrites.drop(rallyId);
     if (session?.rally.id === rallyId) setSession(null);
@@ -127,7 +130,7 @@ export function createRecorder({ database, clock, generateId }) {
     pauseRally: () => recordTap({ type: 'pause' }, ({ status }) => status === 'running'),
     resumeRally: () => recordTap({ type: 'resume' }, ({ status }) => status === 'paused'),
     stopRally: () => recordTap({ type: 'stop', endReason: 'user' }),
-    resetInterval: () => recordTap({ type: 'reset' }, isResetAllowed),
+    resetInterval,
     /** Takes `target` with `deltaM` or `valueM`; an optional `t` backdates the correction. */
     correctDistance: (correction) => recordTap({ ...correction, type: 'correct' }),
     zeroDistances: () => recordTap({ type: 'zero' }),

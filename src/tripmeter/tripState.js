@@ -31,6 +31,7 @@ export function createTripState(startedAt) {
     uncountedCause: null,
     gapCount: 0,
     idle: { sinceT: startedAt, reference: null },
+    /** For notes written before the first valid fix. It moves if that fix was an outlier. */
     firstPosition: null,
     thumbnail: createThumbnail(),
   };
@@ -76,22 +77,35 @@ function settleStep(state, fix, distanceM, isInterrupted) {
   });
 }
 
-function trackConfirmation(state, point, isAfterGap) {
-  if (isAfterGap) {
-    const fallback = { state: { ...state, fallback: null }, points: [point] };
+/**
+ * The fixes after a long gap can be rolled back until they are confirmed. A segment that a jump
+ * restarted can be rolled back only while it has one fix, so no counted distance is discarded.
+ */
+function trackConfirmation(state, point, verdict) {
+  if (verdict === 'segmentStart' || verdict === 'longGap') {
+    const isAfterLongGap = verdict === 'longGap';
+    const fallback = { state: { ...state, fallback: null }, points: [point], isAfterLongGap };
     return { confirmationsLeft: CONFIRMATION_COUNT, fallback: state.lastValidFix && fallback };
   }
   const confirmationsLeft = Math.max(0, state.confirmationsLeft - 1);
-  const fallback = confirmationsLeft > 0 ? state.fallback : null;
+  const { fallback } = state;
+  const isRetained = confirmationsLeft > 0 && fallback?.isAfterLongGap;
   return {
     confirmationsLeft,
-    fallback: fallback && { ...fallback, points: [...fallback.points, point] },
+    fallback: isRetained ? { ...fallback, points: [...fallback.points, point] } : null,
   };
 }
 
-function getUncountedCause(state, fix, verdict, isPauseStep) {
+/** Returns `deferredM` after a deferred `fix`. */
+function getDeferredM(state, fix, stepM, isPauseStep) {
+  if (!isMoving(fix)) return state.deferredM;
+  // Uncounted distance never shrinks, so a step that shrinks and grows must not add to it twice.
+  return isPauseStep ? Math.max(state.deferredM, stepM) : stepM;
+}
+
+function getUncountedCause(state, fix, isMovingGap, isPauseStep) {
   if (isPauseStep) return { type: 'pause' };
-  if (verdict === 'longGap') return { type: 'gap', durationMs: fix.t - state.lastValidFix.t };
+  if (isMovingGap) return { type: 'gap', durationMs: fix.t - state.lastValidFix.t };
   return state.uncountedCause;
 }
 
@@ -100,8 +114,9 @@ function applyValidFix(state, fix, { verdict, stepM }) {
   const startsSegment = isAfterGap || state.openTaps.some(({ type }) => type === 'resume');
   const isDeferred = verdict === 'deferred' && !startsSegment;
   const isPauseStep = overlapsPause(state);
+  const isMovingGap = verdict === 'longGap' && stepM > 0;
 
-  const stepProgressM = isDeferred && !isMoving(fix) ? state.deferredM : stepM;
+  const stepProgressM = isDeferred ? getDeferredM(state, fix, stepM, isPauseStep) : stepM;
   const distanceM = stepProgressM - state.deferredM;
   const { counters, tapResults } = settleStep(state, fix, distanceM, isAfterGap || isPauseStep);
 
@@ -109,7 +124,7 @@ function applyValidFix(state, fix, { verdict, stepM }) {
   const point = toTrackPoint(fix, segmentIndex, !isDeferred && counters.status === 'running');
   const next = {
     ...state,
-    ...trackConfirmation(state, point, isAfterGap),
+    ...trackConfirmation(state, point, verdict),
     t: fix.t,
     counters,
     openTaps: [],
@@ -117,10 +132,11 @@ function applyValidFix(state, fix, { verdict, stepM }) {
     lastCountedFix: isDeferred ? state.lastCountedFix : fix,
     deferredM: isDeferred ? stepProgressM : 0,
     segmentIndex,
-    uncountedCause: getUncountedCause(state, fix, verdict, isPauseStep),
-    gapCount: state.gapCount + (verdict === 'longGap' && !isPauseStep ? 1 : 0),
+    uncountedCause: getUncountedCause(state, fix, isMovingGap, isPauseStep),
+    gapCount: state.gapCount + (isMovingGap && !isPauseStep ? 1 : 0),
     idle: trackMovement(state.idle, fix),
-    firstPosition: state.firstPosition ?? { lat: fix.lat, lon: fix.lon },
+    firstPosition:
+      verdict === 'segmentStart' ? { lat: fix.lat, lon: fix.lon } : state.firstPosition,
     thumbnail: point.counted
       ? extendThumbnail(state.thumbnail, point, counters.measuredM)
       : state.thumbnail,

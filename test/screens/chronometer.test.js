@@ -22,6 +22,7 @@ async function startTest(...targetLists) {
 async function finishTest(...targetLists) {
   const app = await startTest(...targetLists);
   for (const delayMs of [63_000, 86_600, 2000]) await tapChronometerAfter(app, delayMs);
+  app.clock.advance(1000);
   return app;
 }
 
@@ -209,6 +210,15 @@ describe('after FINISH', () => {
     await pressButton('Next: Test 2');
 
     expect(getDigits('target')).toBe('0:45.0');
+  });
+
+  it('does not start the test on a double tap of "Run again"', async () => {
+    const app = await finishTest();
+
+    await pressButton('Run again');
+    await tapChronometerAfter(app, 150);
+
+    expect(getButtonLabel()).toBe('START');
   });
 
   it('keeps the earlier run when the test is run again', async () => {

@@ -167,10 +167,17 @@ describe('place search', () => {
     await advanceTimers();
   }
 
+  it('lists a place with its region, country and distance', async () => {
+    await searchFor('luceram');
+
+    const result = screen.getByRole('button', { name: /Lucéram/ });
+    expect(result).toHaveTextContent(/Alpes-Maritimes, France7\.1 km/);
+  });
+
   it('centres the map on the chosen place and marks it', async () => {
     await searchFor('luceram');
 
-    await pressButton(/Lucéram.*Alpes-Maritimes, France.*7\.\d km/s);
+    await pressButton(/Lucéram/);
 
     expect(screen.getByRole('img', { name: 'Lucéram' })).toBeOnTheScreen();
   });

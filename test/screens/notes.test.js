@@ -78,6 +78,16 @@ it('gives a note begun before the first fix that position', async () => {
   expect(await app.readTable('notes')).toMatchObject([firstPosition]);
 });
 
+it('says that the position is the last known one while there is no GPS', async () => {
+  const app = await openNoteForm();
+  await pressButton('Close');
+  app.clock.advance(30_000);
+
+  await pressButton('Add note');
+
+  expect(screen.getByText(/last known position/)).toBeOnTheScreen();
+});
+
 it('lists notes newest first', async () => {
   const app = await typeNote('First note');
   await pressButton('Save note');
@@ -182,6 +192,7 @@ describe('editing a note', () => {
   it('removes the photo and changes no other field', async () => {
     const app = await reopenNoteWithPhoto();
     const [before] = await app.readTable('notes');
+    app.clock.advance(1000);
 
     await pressButton('Remove photo');
     await pressButton('Save note');

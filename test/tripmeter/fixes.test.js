@@ -62,6 +62,14 @@ describe('jumps', () => {
     expect(await rally.readCountedPoints()).toHaveLength(100);
   });
 
+  it('keeps the distance counted between two early outliers', async () => {
+    const fixes = moveToNullIsland(moveToNullIsland(createSteadyFixes(0, 100), 0), 6);
+
+    const rally = await recordDrive(fixes);
+
+    expect(rally.getReading().totalM).toBeCloseTo(2000, 0);
+  });
+
   it('does not take jitter between two near-simultaneous fixes for a jump', async () => {
     const fixes = createSteadyFixes(0, 20).flatMap((fix, second) => [
       fix,
@@ -88,6 +96,24 @@ describe('rejected fixes', () => {
     const rally = await recordDrive([createFix(START_T, 0, { accuracyM })]);
 
     expect(await rally.readTable('track_points')).toMatchObject([{ counted: 0 }]);
+  });
+
+  it('stores a cached fix that arrives late without reading the rally', async () => {
+    const rally = await recordDrive(createSteadyFixes(0, 1000));
+    rally.queryLog.length = 0;
+
+    await rally.recordFixes([createFix(START_T - 40_000, -2000)]);
+
+    expect(rally.queryLog).toEqual([]);
+    expect((await rally.readTable('track_points')).at(-1)).toMatchObject({ counted: 0 });
+  });
+
+  it('drops a fix that is dated hours ahead of the clock', async () => {
+    const rally = await recordDrive(createSteadyFixes(0, 10));
+
+    await rally.recorder.recordFixes([createFix(START_T + 7 * 3_600_000, 220)]);
+
+    expect(rally.getReading()).toMatchObject({ status: 'running', stageMs: 10_000 });
   });
 
   it('accepts an accuracy of exactly 30 m', async () => {

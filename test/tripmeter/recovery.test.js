@@ -53,6 +53,16 @@ it('pins a note without a position at the first valid fix', async () => {
   expect(await rally.readTable('notes')).toMatchObject([rally.simulator.getPosition()]);
 });
 
+it('moves such a note on when the first fix proves to be an outlier', async () => {
+  const rally = await startEmptyRally();
+  await insertNote(rally, { lat: null, lon: null });
+  await rally.recordFixes(createSteadyFixes(0, 0, 20, { lat: 0, lon: 0 }));
+
+  await rally.simulator.driveDistance(20);
+
+  expect(await rally.readTable('notes')).toMatchObject([rally.simulator.getPosition()]);
+});
+
 describe('while every write fails', () => {
   async function driveWithFailingWrites(durationS) {
     const rally = await startTestRally();
@@ -103,14 +113,30 @@ describe('while every write fails', () => {
   });
 });
 
-it('applies very late fixes with the next batch when the read that they need fails', async () => {
-  const rally = await startEmptyRally();
-  await rally.recordFixes([...createSteadyFixes(0, 100), ...createSteadyFixes(200, 1500)]);
-  rally.faults.failReads = true;
-  await expect(rally.recordFixes(createSteadyFixes(101, 199))).rejects.toThrow('disk I/O error');
+describe('when the read that very late fixes need fails', () => {
+  async function failLateBatch() {
+    const rally = await startEmptyRally();
+    await rally.recordFixes([...createSteadyFixes(0, 100), ...createSteadyFixes(200, 1500)]);
+    rally.faults.failReads = true;
+    await expect(rally.recordFixes(createSteadyFixes(101, 199))).rejects.toThrow('disk I/O error');
+    return rally;
+  }
 
-  rally.faults.failReads = false;
-  await rally.recordFixes(createSteadyFixes(1501, 1501));
+  it('still counts newer fixes', async () => {
+    const { recordFixes, getReading } = await failLateBatch();
+    const { totalM } = getReading();
 
-  expect(rally.getReading().totalM).toBeCloseTo(30_020);
+    await recordFixes(createSteadyFixes(1501, 1510)).catch(() => {});
+
+    expect(getReading().totalM).toBeCloseTo(totalM + 200);
+  });
+
+  it('applies them with the first batch after reads recover', async () => {
+    const { faults, recordFixes, getReading } = await failLateBatch();
+
+    faults.failReads = false;
+    await recordFixes(createSteadyFixes(1501, 1501));
+
+    expect(getReading().totalM).toBeCloseTo(30_020);
+  });
 });

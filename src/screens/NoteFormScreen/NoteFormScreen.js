@@ -65,7 +65,7 @@ function NoteTextField({ text, onChange }) {
   );
 }
 
-function NoteForm({ draft: { note, isNew, isDirty } }) {
+function NoteForm({ draft: { note, isNew, isDirty, isPositionStale } }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isRallyActive = useSelector(selectIsRallyActive);
@@ -87,7 +87,7 @@ function NoteForm({ draft: { note, isNew, isDirty } }) {
         <TypeSelector value={note.type} onChange={(type) => dispatch(draftChanged({ type }))} />
         <NoteTextField text={note.text} onChange={(text) => dispatch(draftChanged({ text }))} />
         <PhotoField fileName={note.photoUri} />
-        <NoteLocation note={note} />
+        <NoteLocation note={note} isStale={isPositionStale} />
         {isNew ? null : (
           <Button
             variant="danger"

@@ -8,7 +8,7 @@ import { formatDistanceWithUnit, formatPosition } from '../../format';
 import { selectIsRallyActive, selectUnits } from '../../redux';
 import { colors, spacing } from '../../theme';
 
-export function NoteLocation({ note }) {
+export function NoteLocation({ note, isStale }) {
   const { t } = useTranslation();
   const units = useSelector(selectUnits);
   const isRallyActive = useSelector(selectIsRallyActive);
@@ -17,7 +17,9 @@ export function NoteLocation({ note }) {
   return (
     <View style={styles.row}>
       <Icon
-        source={hasPosition ? 'map-marker-check-outline' : 'map-marker-question-outline'}
+        source={
+          hasPosition && !isStale ? 'map-marker-check-outline' : 'map-marker-question-outline'
+        }
         size={24}
         color={colors.mutedText}
       />
@@ -30,6 +32,11 @@ export function NoteLocation({ note }) {
         <AppText variant="caption">
           {hasPosition ? formatPosition(note) : missingPositionText}
         </AppText>
+        {isStale ? (
+          <AppText variant="caption" color={colors.warning}>
+            {t('note.stalePosition')}
+          </AppText>
+        ) : null}
       </View>
     </View>
   );

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { AppText, Button, RunResults } from '../../../components';
 import { formatSeconds } from '../../../format';
-import { chooseTest, selectNextTest, testRearmed } from '../../../redux';
+import { armTest, selectNextTest } from '../../../redux';
 import { getTotalErrorMs } from '../../../regularity';
 import { spacing } from '../../../theme';
 
@@ -12,11 +12,6 @@ export function FinishedTest({ test }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const nextTest = useSelector(selectNextTest);
-
-  function rearmTest() {
-    dispatch(chooseTest(test.id));
-    dispatch(testRearmed(test.id));
-  }
 
   return (
     <>
@@ -32,14 +27,14 @@ export function FinishedTest({ test }) {
           variant="raised"
           label={t('chronometer.runAgain')}
           style={styles.action}
-          onPress={rearmTest}
+          onPress={() => dispatch(armTest(test.id))}
         />
         {nextTest ? (
           <Button
             isLarge
             label={t('chronometer.nextTest', { name: nextTest.name })}
             style={[styles.action, styles.mainAction]}
-            onPress={() => dispatch(chooseTest(nextTest.id))}
+            onPress={() => dispatch(armTest(nextTest.id))}
           />
         ) : null}
       </View>
