@@ -34,9 +34,9 @@ module.exports = () => {
       },
       // The location task schedules persisted jobs, which crash without this permission.
       permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+      // WRITE_EXTERNAL_STORAGE stays, because the camera needs it before Android 10.
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
       ],
     },

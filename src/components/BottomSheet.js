@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { IconButton } from './Button';
 
 /**
- * Shown while mounted; render it after the `Screen` that it covers. `keepsScreenVisible` leaves the
+ * Shown while mounted; render it after the `SheetBackground` that it covers. `keepsScreenVisible` leaves the
  * screen behind it undimmed.
  */
 export function BottomSheet({ title, keepsScreenVisible, onClose, children }) {
@@ -22,7 +22,7 @@ export function BottomSheet({ title, keepsScreenVisible, onClose, children }) {
       <Pressable
         role="button"
         aria-label={t('common.dismiss')}
-        style={[StyleSheet.absoluteFill, !keepsScreenVisible && styles.scrim]}
+        style={[StyleSheet.absoluteFill, keepsScreenVisible ? styles.clearScrim : styles.scrim]}
         onPress={onClose}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
@@ -45,8 +45,20 @@ export function BottomSheet({ title, keepsScreenVisible, onClose, children }) {
   );
 }
 
+/** The content that a sheet can cover. `aria-modal` hides it from screen readers on iOS only. */
+export function SheetBackground({ isCovered, children }) {
+  return (
+    <View aria-hidden={isCovered} collapsable={false} style={styles.background}>
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  // On Android, gestures pass through a view that has no background.
+  clearScrim: { backgroundColor: colors.clearScrim },
   scrim: { backgroundColor: colors.scrim },
+  background: { flex: 1 },
   keyboardArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,

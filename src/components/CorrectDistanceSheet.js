@@ -112,7 +112,7 @@ export function CorrectDistanceSheet({ initialTarget, onClose }) {
     onClose();
   }
 
-  const hint = { id: 'hint', tone: 'quiet', icon: 'information-outline', text: t('correct.hint') };
+  const hint = { id: 'hint', tone: 'muted', icon: 'information-outline', text: t('correct.hint') };
   return (
     <BottomSheet title={t('correct.title')} keepsScreenVisible onClose={onClose}>
       <View style={styles.content}>

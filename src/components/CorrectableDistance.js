@@ -30,8 +30,9 @@ export function CorrectableDistance({ target, valueText, testID, onCorrect, styl
         role="button"
         aria-label={`${t(`cockpit.${target}`)} ${valueText}`}
         accessibilityHint={t('correct.title')}
-        accessibilityActions={[{ name: 'activate' }, { name: 'longpress' }]}
+        accessibilityActions={[{ name: 'activate', label: t('correct.title') }]}
         onAccessibilityAction={requestCorrection}
+        onAccessibilityTap={requestCorrection}
         collapsable={false}
         style={style}
       >

@@ -67,8 +67,9 @@ export function TapTarget({ label, testID, onTap, onSwipe, style, children }) {
         aria-label={label}
         testID={testID}
         collapsable={false}
-        accessibilityActions={[{ name: 'activate' }]}
+        accessibilityActions={[{ name: 'activate', label }]}
         onAccessibilityAction={() => onTap(clock.now())}
+        onAccessibilityTap={() => onTap(clock.now())}
         style={[styles.target, style]}
       >
         {children}

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks';
 import { colors, MAX_FONT_SCALE, radii, spacing, typography } from '../theme';
 import { AppText } from './AppText';
 
 export function ErrorText({ style, children }) {
+  useAnnouncement(children);
   if (!children) return null;
   return (
     <AppText variant="caption" color={colors.error} role="alert" style={style}>

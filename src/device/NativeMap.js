@@ -9,6 +9,8 @@ import { colors } from '../theme';
 import { useAppendOnlyOrder } from './useAppendOnlyOrder';
 
 const CAMERA_ANIMATION_MS = 250;
+// Android applies a new padding after a camera command of the same commit, which cancels it.
+const CAMERA_DELAY_MS = 50;
 // iOS reports a tap on a pin as a tap on the map as well, after its double-tap delay.
 const PIN_PRESS_SUPPRESSION_MS = 600;
 const TILE_MAX_AGE_S = 30 * 24 * 3600;
@@ -27,6 +29,11 @@ function toNativeRegion(region) {
 
 function fromNativeRegion({ latitude, longitude, latitudeDelta, longitudeDelta }) {
   return { lat: latitude, lon: longitude, latDelta: latitudeDelta, lonDelta: longitudeDelta };
+}
+
+function moveCamera(map, target) {
+  if (target.latDelta) map.animateToRegion(toNativeRegion(target), CAMERA_ANIMATION_MS);
+  else map.animateCamera({ center: toCoordinate(target) }, { duration: CAMERA_ANIMATION_MS });
 }
 
 const RouteLine = memo(function RouteLine({ chunk }) {
@@ -94,13 +101,9 @@ export function NativeMap({
   const features = useAppendOnlyOrder(useMemo(() => [...chunks, ...pins], [chunks, pins]));
 
   useEffect(() => {
-    if (!canMove || !target) return;
-    if (target.latDelta) {
-      mapRef.current.animateToRegion(toNativeRegion(target), CAMERA_ANIMATION_MS);
-    } else {
-      const center = toCoordinate(target);
-      mapRef.current.animateCamera({ center }, { duration: CAMERA_ANIMATION_MS });
-    }
+    if (!canMove || !target) return undefined;
+    const timer = setTimeout(() => moveCamera(mapRef.current, target), CAMERA_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [canMove, target]);
 
   const handlePinPress = useCallback(

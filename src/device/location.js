@@ -8,7 +8,7 @@ const TASK_NAME = 'kilomark-location';
 // Android runs each background delivery as a scheduled job, and jobs have a quota.
 const ANDROID_BATCH_INTERVAL_MS = 5000;
 
-// A distance filter would silence a parked car, which looks like a lost signal.
+// A distance filter would stop the fixes of a parked car, which reads as a lost signal.
 const UPDATE_OPTIONS = {
   accuracy: Location.Accuracy.BestForNavigation,
   timeInterval: 1000,

@@ -6,6 +6,7 @@ export function openUserDatabase() {
   return openDatabaseAsync('kilomark.db');
 }
 
+/** Imports the asset directly, because `SQLiteProvider` would block rendering while it copies. */
 export async function openGazetteer() {
   const assetId = require('../../assets/gazetteer/places-v1.db');
   await importDatabaseFromAssetAsync(GAZETTEER_FILE_NAME, { assetId });

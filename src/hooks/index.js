@@ -1,3 +1,4 @@
+export * from './useAnnouncement';
 export * from './useAppLanguage';
 export * from './useAppStartup';
 export * from './useAsyncAction';

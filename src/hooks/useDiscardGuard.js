@@ -1,23 +1,23 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-/** Holds back every way of leaving a form while `isDirty`, until the user confirms. */
+/** Blocks navigation away from a form while `isDirty`, until the user confirms. */
 export function useDiscardGuard(isDirty) {
   const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState(null);
+  const [pendingAction, setPendingAction] = useState(null);
   const isSavedRef = useRef(false);
 
   usePreventRemove(isDirty, ({ data: { action } }) => {
     if (isSavedRef.current) navigation.dispatch(action);
-    else setHeldAction(action);
+    else setPendingAction(action);
   });
 
   return {
-    isConfirming: heldAction !== null,
-    keepEditing: () => setHeldAction(null),
+    isConfirming: pendingAction !== null,
+    keepEditing: () => setPendingAction(null),
     discardChanges() {
-      setHeldAction(null);
-      navigation.dispatch(heldAction);
+      setPendingAction(null);
+      navigation.dispatch(pendingAction);
     },
     leaveAfterSave() {
       isSavedRef.current = true;

@@ -18,10 +18,10 @@ export function useRallyRoute(rallyId) {
             trackRepository.readCountedPage(connection, rallyId, afterT),
           );
     const loader = createRouteLoader(readPage, setRoute);
-    loader.loadFrom();
-    if (isRecorded()) recorder.events.on('track', loader.loadFrom);
+    loader.loadPoints();
+    if (isRecorded()) recorder.events.on('track', loader.loadPoints);
     return () => {
-      recorder.events.off('track', loader.loadFrom);
+      recorder.events.off('track', loader.loadPoints);
       loader.cancel();
     };
   }, [database, recorder, rallyId]);

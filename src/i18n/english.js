@@ -305,6 +305,8 @@ export const english = {
     remove: 'Remove waypoint {{number}}',
     mustBeLater: 'Must be later than {{time}}',
     noWaypoints: 'A test needs at least one waypoint.',
+    increase: 'Increase',
+    decrease: 'Decrease',
     minutes: 'Minutes',
     seconds: 'Seconds',
     tenths: 'Tenths',

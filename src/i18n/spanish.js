@@ -305,6 +305,8 @@ export const spanish = {
     remove: 'Quitar el punto {{number}}',
     mustBeLater: 'Debe ser posterior a {{time}}',
     noWaypoints: 'Una prueba necesita al menos un punto.',
+    increase: 'Aumentar',
+    decrease: 'Reducir',
     minutes: 'Minutos',
     seconds: 'Segundos',
     tenths: 'Décimas',

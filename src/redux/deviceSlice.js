@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-export function canTrackWith(locationAccess) {
+export function isTrackingPermitted(locationAccess) {
   return locationAccess === 'always' || locationAccess === 'whileUsing';
 }
 

@@ -1,4 +1,9 @@
-import { canTrackWith, deviceChanged, selectDevice, selectLocationAccess } from './deviceSlice';
+import {
+  isTrackingPermitted,
+  deviceChanged,
+  selectDevice,
+  selectLocationAccess,
+} from './deviceSlice';
 import { saveStatusChanged } from './tripSlice';
 
 export function refreshLocationAccess() {
@@ -13,7 +18,7 @@ export function refreshLocationAccess() {
 export function syncTracking({ shouldRestart = false } = {}) {
   return async (dispatch, getState, { location, recorder, i18n }) => {
     const { locationAccess, isTracking, isForeground } = selectDevice(getState());
-    const isNeeded = recorder.isLocationNeeded() && canTrackWith(locationAccess);
+    const isNeeded = recorder.isLocationNeeded() && isTrackingPermitted(locationAccess);
     if (isNeeded === isTracking && !shouldRestart) return;
     if (!isNeeded) {
       dispatch(deviceChanged({ isTracking: false }));
@@ -41,7 +46,7 @@ export function restartTracking() {
 }
 
 /** Takes the next step towards full access: a system prompt if one can show, or else Settings. */
-export function improveLocationAccess() {
+export function requestFullLocationAccess() {
   return async (dispatch, getState, { location, system }) => {
     const access = selectLocationAccess(getState());
     if (access === 'undetermined') {

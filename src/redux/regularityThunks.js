@@ -53,7 +53,7 @@ function writeTests(write) {
   };
 }
 
-function writeIdleTest(testId, write) {
+function writeTestUnlessRunning(testId, write) {
   return async (dispatch, getState) => {
     if (selectRunningRun(getState())?.testId === testId) {
       throw new Error(`Test ${testId} is running and cannot be changed`);
@@ -63,13 +63,15 @@ function writeIdleTest(testId, write) {
 }
 
 export function saveTest({ id, name, targetsMs }) {
-  return writeIdleTest(id, (connection, rallyId) =>
+  return writeTestUnlessRunning(id, (connection, rallyId) =>
     regularityRepository.upsertTest(connection, { id, rallyId, name, targetsMs }),
   );
 }
 
 export function deleteTest(testId) {
-  return writeIdleTest(testId, (connection) => regularityRepository.deleteTest(connection, testId));
+  return writeTestUnlessRunning(testId, (connection) =>
+    regularityRepository.deleteTest(connection, testId),
+  );
 }
 
 export function copyPreviousTests() {

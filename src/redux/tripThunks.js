@@ -1,7 +1,7 @@
 import { rallyRepository } from '../database';
 import { formatDistanceDelta, formatDistanceWithUnit, getRallyNameParts } from '../format';
 import { cockpitChanged, selectCockpit } from './cockpitSlice';
-import { canTrackWith } from './deviceSlice';
+import { isTrackingPermitted } from './deviceSlice';
 import { confirmTap } from './feedbackThunks';
 import { refreshLocationAccess } from './locationThunks';
 import { offerUndo } from './messagesSlice';
@@ -15,7 +15,7 @@ export function startRally() {
       await location.requestAccess();
       access = await dispatch(refreshLocationAccess());
     }
-    if (!canTrackWith(access)) return false;
+    if (!isTrackingPermitted(access)) return false;
     // A second tap on START can arrive while the first one waits for the permission.
     if (recorder.isActive()) return true;
 

@@ -29,7 +29,7 @@ export function createRouteLoader(readPage, onChange) {
   }
 
   /** Reads the points at or after `t` again; without `t`, only the points not yet read. */
-  async function loadFrom(t = Infinity) {
+  async function loadPoints(t = Infinity) {
     revisedFromT = Math.min(revisedFromT, t);
     if (isReading) return;
     isReading = true;
@@ -51,5 +51,5 @@ export function createRouteLoader(readPage, onChange) {
     isCancelled = true;
   }
 
-  return { loadFrom, cancel };
+  return { loadPoints, cancel };
 }

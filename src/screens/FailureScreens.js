@@ -27,7 +27,7 @@ export function DatabaseErrorScreen({ error, onRetry }) {
   );
 }
 
-/** Replaces the screens after a render error. The recorder lives outside React and goes on. */
+/** Replaces the screens after a render error. The recorder is independent of React and continues. */
 export function RenderErrorScreen({ error, resetErrorBoundary }) {
   const { t } = useTranslation();
   const isCounting = useSelector(selectRallyStatus) === 'running';

@@ -37,7 +37,7 @@ export function PhotoScreen({ route }) {
             <NotePhoto
               fileName={route.params.fileName}
               resizeMode="contain"
-              resizeMethod="none"
+              resizeMultiplier={2}
               style={styles.photo}
             />
           </Animated.View>

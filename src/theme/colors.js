@@ -7,6 +7,7 @@ export const colors = {
   text: '#F4F7FB',
   mutedText: '#9AA7B8',
   scrim: '#000000B3',
+  clearScrim: '#00000001',
 
   primary: '#6CB2FF',
   onPrimary: '#04172E',

@@ -154,7 +154,7 @@ export function applyStep(counters, taps, endT, getProgress) {
   let current = counters;
   let progress = { countedM: 0, uncountedM: 0 };
 
-  function advanceTo(t) {
+  function advanceStepTo(t) {
     const next = getProgress(t);
     const countedM = next.countedM - progress.countedM;
     current = advanceCounters(current, t, countedM, next.uncountedM - progress.uncountedM);
@@ -163,11 +163,11 @@ export function applyStep(counters, taps, endT, getProgress) {
 
   const tapResults = [];
   for (const tap of taps) {
-    advanceTo(tap.t);
+    advanceStepTo(tap.t);
     const before = current;
     current = { ...before, ...getTapChanges(before, tap, progress.uncountedM) };
     tapResults.push(getTapResult(tap, before, current));
   }
-  advanceTo(endT);
+  advanceStepTo(endT);
   return { counters: current, tapResults };
 }

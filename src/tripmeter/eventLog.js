@@ -82,7 +82,7 @@ export function createEventLog(history) {
     return events.slice(events.findLastIndex((event) => event.t <= t) + 1);
   }
 
-  function replayFrom(t) {
+  function replayEventsFrom(t) {
     snapshots = snapshots.filter((snapshot) => snapshot.t < t);
     state = snapshots.at(-1);
     return applyEvents(getEventsAfter(state.t), t);
@@ -103,12 +103,12 @@ export function createEventLog(history) {
     newEvents.forEach((event) => events.push(event));
     if (isInOrder) return applyEvents(newEvents, null);
     events.sort(compareEvents);
-    return replayFrom(first.t);
+    return replayEventsFrom(first.t);
   }
 
   function removeTap({ sequence, t }) {
     events = events.filter((event) => event.sequence !== sequence);
-    return replayFrom(t);
+    return replayEventsFrom(t);
   }
 
   /** Frees old events. Call only while the database holds everything in the log. */

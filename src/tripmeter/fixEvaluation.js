@@ -22,8 +22,8 @@ const SHORT_STEP_M = 25;
 const SHORT_STEP_MIN_SPEED_MPS = 3;
 const SHORT_STEP_TOLERANCE = 1.1;
 
-const REJECTED = { verdict: 'rejected' };
-const SEGMENT_START = { verdict: 'segmentStart', stepM: 0 };
+const REJECTED = { classification: 'rejected' };
+const SEGMENT_START = { classification: 'segmentStart', stepM: 0 };
 
 /** Returns the {@link Fix} for a raw location, or null if its time or coordinates are unusable. */
 export function normalizeFix({ t, lat, lon, accuracyM, speedMps }) {
@@ -69,14 +69,17 @@ export function evaluateFix(state, fix) {
 
   const displacementM = getDistanceM(lastValidFix, fix);
   const isJump = displacementM > (MAX_SPEED_MPS * elapsedMs) / 1000;
-  if (isJump && state.fallback) return { verdict: 'rollback' };
+  if (isJump && state.fallback) return { classification: 'rollback' };
 
   const stepM =
     lastCountedFix.t === lastValidFix.t ? displacementM : getDistanceM(lastCountedFix, fix);
   if (elapsedMs >= LONG_GAP_MS) {
     const isIgnored = isJump || displacementM <= MIN_GAP_DISTANCE_M;
-    return { verdict: 'longGap', stepM: isIgnored ? 0 : stepM };
+    return { classification: 'longGap', stepM: isIgnored ? 0 : stepM };
   }
-  if (isJump) return state.confirmationsLeft > 0 ? SEGMENT_START : REJECTED;
-  return { verdict: isStepDeferred(lastCountedFix, fix, stepM) ? 'deferred' : 'counted', stepM };
+  if (isJump) return state.remainingConfirmations > 0 ? SEGMENT_START : REJECTED;
+  return {
+    classification: isStepDeferred(lastCountedFix, fix, stepM) ? 'deferred' : 'counted',
+    stepM,
+  };
 }

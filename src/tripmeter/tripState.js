@@ -19,13 +19,13 @@ export function createTripState(startedAt) {
     /** The counters as they stood at `lastValidFix`. */
     counters: createCounters(startedAt),
     /** Taps since `lastValidFix`. They act on the estimate until the next valid fix. */
-    openTaps: [],
+    pendingTaps: [],
     lastValidFix: null,
     lastCountedFix: null,
     /** The part of the step in progress that `counters` already include. */
     deferredM: 0,
     segmentIndex: -1,
-    confirmationsLeft: 0,
+    remainingConfirmations: 0,
     /** While a segment is unconfirmed: the state before it, and the track points since. */
     fallback: null,
     uncountedCause: null,
@@ -42,7 +42,7 @@ function appendTap(state, tap) {
   return {
     ...state,
     t: tap.t,
-    openTaps: [...state.openTaps, tap],
+    pendingTaps: [...state.pendingTaps, tap],
     idle: tap.type === 'resume' ? { ...idle, sinceT: tap.t } : idle,
     fallback: fallback && { ...fallback, state: appendTap(fallback.state, tap) },
   };
@@ -57,9 +57,9 @@ function toTrackPoint({ t, lat, lon, accuracyM, speedMps }, segmentIndex, counte
   return { t, lat, lon, accuracyM, speedMps, segmentIndex, counted };
 }
 
-function overlapsPause({ counters, openTaps, lastCountedFix }) {
-  const resume = openTaps.find(({ type }) => type === 'resume');
-  if (openTaps.some(({ type }) => type === 'pause')) return true;
+function overlapsPause({ counters, pendingTaps, lastCountedFix }) {
+  const resume = pendingTaps.find(({ type }) => type === 'resume');
+  if (pendingTaps.some(({ type }) => type === 'pause')) return true;
   return resume ? resume.t > lastCountedFix?.t : counters.status === 'paused';
 }
 
@@ -67,9 +67,9 @@ function overlapsPause({ counters, openTaps, lastCountedFix }) {
  * Spreads `distanceM` over the time from the last valid fix to `fix`. Of an interrupted step,
  * only what the estimate showed is counted.
  */
-function settleStep(state, fix, distanceM, isInterrupted) {
+function applyMeasuredStep(state, fix, distanceM, isInterrupted) {
   const startT = state.counters.t;
-  return applyStep(state.counters, state.openTaps, fix.t, (t) => {
+  return applyStep(state.counters, state.pendingTaps, fix.t, (t) => {
     const drivenM = t >= fix.t ? distanceM : (distanceM * (t - startT)) / (fix.t - startT);
     if (!isInterrupted) return { countedM: drivenM, uncountedM: 0 };
     const countedM = getExtrapolatedM(state, t);
@@ -81,17 +81,17 @@ function settleStep(state, fix, distanceM, isInterrupted) {
  * The fixes after a long gap can be rolled back until they are confirmed. A segment that a jump
  * restarted can be rolled back only while it has one fix, so no counted distance is discarded.
  */
-function trackConfirmation(state, point, verdict) {
-  if (verdict === 'segmentStart' || verdict === 'longGap') {
-    const isAfterLongGap = verdict === 'longGap';
+function trackConfirmation(state, point, classification) {
+  if (classification === 'segmentStart' || classification === 'longGap') {
+    const isAfterLongGap = classification === 'longGap';
     const fallback = { state: { ...state, fallback: null }, points: [point], isAfterLongGap };
-    return { confirmationsLeft: CONFIRMATION_COUNT, fallback: state.lastValidFix && fallback };
+    return { remainingConfirmations: CONFIRMATION_COUNT, fallback: state.lastValidFix && fallback };
   }
-  const confirmationsLeft = Math.max(0, state.confirmationsLeft - 1);
+  const remainingConfirmations = Math.max(0, state.remainingConfirmations - 1);
   const { fallback } = state;
-  const isRetained = confirmationsLeft > 0 && fallback?.isAfterLongGap;
+  const isRetained = remainingConfirmations > 0 && fallback?.isAfterLongGap;
   return {
-    confirmationsLeft,
+    remainingConfirmations,
     fallback: isRetained ? { ...fallback, points: [...fallback.points, point] } : null,
   };
 }
@@ -109,25 +109,30 @@ function getUncountedCause(state, fix, isMovingGap, isPauseStep) {
   return state.uncountedCause;
 }
 
-function applyValidFix(state, fix, { verdict, stepM }) {
-  const isAfterGap = verdict === 'segmentStart' || verdict === 'longGap';
-  const startsSegment = isAfterGap || state.openTaps.some(({ type }) => type === 'resume');
-  const isDeferred = verdict === 'deferred' && !startsSegment;
+function applyValidFix(state, fix, { classification, stepM }) {
+  const isAfterGap = classification === 'segmentStart' || classification === 'longGap';
+  const startsSegment = isAfterGap || state.pendingTaps.some(({ type }) => type === 'resume');
+  const isDeferred = classification === 'deferred' && !startsSegment;
   const isPauseStep = overlapsPause(state);
-  const isMovingGap = verdict === 'longGap' && stepM > 0;
+  const isMovingGap = classification === 'longGap' && stepM > 0;
 
   const stepProgressM = isDeferred ? getDeferredM(state, fix, stepM, isPauseStep) : stepM;
   const distanceM = stepProgressM - state.deferredM;
-  const { counters, tapResults } = settleStep(state, fix, distanceM, isAfterGap || isPauseStep);
+  const { counters, tapResults } = applyMeasuredStep(
+    state,
+    fix,
+    distanceM,
+    isAfterGap || isPauseStep,
+  );
 
   const segmentIndex = state.segmentIndex + (startsSegment ? 1 : 0);
   const point = toTrackPoint(fix, segmentIndex, !isDeferred && counters.status === 'running');
   const next = {
     ...state,
-    ...trackConfirmation(state, point, verdict),
+    ...trackConfirmation(state, point, classification),
     t: fix.t,
     counters,
-    openTaps: [],
+    pendingTaps: [],
     lastValidFix: fix,
     lastCountedFix: isDeferred ? state.lastCountedFix : fix,
     deferredM: isDeferred ? stepProgressM : 0,
@@ -136,7 +141,7 @@ function applyValidFix(state, fix, { verdict, stepM }) {
     gapCount: state.gapCount + (isMovingGap && !isPauseStep ? 1 : 0),
     idle: trackMovement(state.idle, fix),
     firstPosition:
-      verdict === 'segmentStart' ? { lat: fix.lat, lon: fix.lon } : state.firstPosition,
+      classification === 'segmentStart' ? { lat: fix.lat, lon: fix.lon } : state.firstPosition,
     thumbnail: point.counted
       ? extendThumbnail(state.thumbnail, point, counters.measuredM)
       : state.thumbnail,
@@ -156,10 +161,10 @@ function rollBackSegment({ fallback }, fix) {
 }
 
 function applyFix(state, fix) {
-  if (state.openTaps.some(({ type }) => type === 'stop')) return rejectFix(state, fix);
+  if (state.pendingTaps.some(({ type }) => type === 'stop')) return rejectFix(state, fix);
   const evaluation = evaluateFix(state, fix);
-  if (evaluation.verdict === 'rejected') return rejectFix(state, fix);
-  if (evaluation.verdict === 'rollback') return rollBackSegment(state, fix);
+  if (evaluation.classification === 'rejected') return rejectFix(state, fix);
+  if (evaluation.classification === 'rollback') return rollBackSegment(state, fix);
   return applyValidFix(state, fix, evaluation);
 }
 

@@ -21,7 +21,7 @@ export function useMapPadding(footerHeight, selectedPin) {
   };
 }
 
-/** Controls above a full-screen map: a back button beside `header`, and `children` at the foot. */
+/** Controls above a full-screen map: a back button beside `header`, and `children` at the bottom. */
 export function MapOverlay({ header, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

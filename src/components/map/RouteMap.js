@@ -31,7 +31,7 @@ function MountedMap({ getLastCamera, initialRegion, target, ...mapProps }) {
 
 /**
  * The route with its start and its pins. The map is mounted only while the screen is visible,
- * because the Android map loses track of its children when it is covered or in the background.
+ * because the Android map corrupts its child list when it is covered or in the background.
  */
 export function RouteMap({
   chunks,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 
+import { useAnnouncement } from '../../hooks';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../Button';
@@ -10,11 +11,11 @@ import { Touchable } from '../Touchable';
 
 export const MESSAGE_BAR_HEIGHT = MIN_TOUCH_SIZE;
 
-// A finger that was aiming at the previous message, or at the reset target, must not act.
+// A tap meant for the previous message, or for the reset target, must not run the new action.
 const ACTION_GUARD_MS = 700;
 
 const TONES = {
-  quiet: { text: colors.mutedText, action: colors.primary },
+  muted: { text: colors.mutedText, action: colors.primary },
   neutral: { background: colors.outline, text: colors.text, action: colors.primary },
   caution: { background: colors.warningContainer, text: colors.warning, action: colors.warning },
   warning: { background: colors.warning, text: colors.onAccent, action: colors.onAccent },
@@ -47,15 +48,16 @@ function useActionGuard(messageId) {
 }
 
 /** A row of fixed height, so that nothing moves when the {@link Message} changes. */
-export function MessageBar({ message, quietBackground }) {
+export function MessageBar({ message, mutedBackground }) {
   const { t } = useTranslation();
   const guardAction = useActionGuard(message?.id);
+  useAnnouncement(message?.tone === 'muted' ? null : message?.text, message?.id);
   if (!message) return <View style={styles.emptyBar} />;
 
   const { icon, text, value, action, onDismiss } = message;
   const tone = TONES[message.tone];
   return (
-    <View style={[styles.bar, { backgroundColor: tone.background ?? quietBackground }]}>
+    <View style={[styles.bar, { backgroundColor: tone.background ?? mutedBackground }]}>
       {onDismiss ? (
         <IconButton
           icon="close"
@@ -72,8 +74,7 @@ export function MessageBar({ message, quietBackground }) {
         variant="message"
         color={tone.text}
         numberOfLines={2}
-        adjustsFontSizeToFit
-        aria-live={message.tone === 'quiet' ? 'off' : 'polite'}
+        maxFontSizeMultiplier={1.15}
         style={styles.text}
       >
         {text}

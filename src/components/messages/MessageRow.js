@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { formatDistanceWithUnit } from '../../format';
 import {
   cockpitChanged,
-  improveLocationAccess,
+  requestFullLocationAccess,
   selectCockpit,
   selectDevice,
   selectReading,
@@ -20,13 +20,13 @@ function useLockWarningMessage() {
   const dispatch = useDispatch();
   const { locationAccess, hasBackgroundFailed } = useSelector(selectDevice);
   const { isLockWarningDismissed } = useSelector(selectCockpit);
-  const isAtRisk = locationAccess === 'whileUsing' || hasBackgroundFailed;
-  if (!isAtRisk || isLockWarningDismissed) return null;
+  const isBackgroundUnreliable = locationAccess === 'whileUsing' || hasBackgroundFailed;
+  if (!isBackgroundUnreliable || isLockWarningDismissed) return null;
   return {
     id: 'lockWarning',
     tone: 'caution',
     text: t('messages.lockWarning'),
-    action: { label: t('messages.fix'), onPress: () => dispatch(improveLocationAccess()) },
+    action: { label: t('messages.fix'), onPress: () => dispatch(requestFullLocationAccess()) },
     onDismiss: () => dispatch(cockpitChanged({ isLockWarningDismissed: true })),
   };
 }
@@ -38,7 +38,7 @@ function useLastIntervalMessage() {
   if (lastIntervalM === null) return null;
   return {
     id: 'lastInterval',
-    tone: 'quiet',
+    tone: 'muted',
     icon: 'history',
     text: t('messages.lastInterval'),
     value: formatDistanceWithUnit(lastIntervalM, units),
@@ -46,10 +46,10 @@ function useLastIntervalMessage() {
 }
 
 /**
- * The one place where the cockpit and the live map speak to the crew. A screen's own `notice`
+ * Shows the highest-priority message of the cockpit and the live map. A screen's own `notice`
  * ranks above the last interval, and its `hint` below.
  */
-export function MessageRow({ notice, hint, quietBackground }) {
+export function MessageRow({ notice, hint, mutedBackground }) {
   const messagesByPriority = [
     useUndoMessage(),
     useFaultMessage(),
@@ -60,6 +60,6 @@ export function MessageRow({ notice, hint, quietBackground }) {
     hint,
   ];
   return (
-    <MessageBar message={messagesByPriority.find(Boolean)} quietBackground={quietBackground} />
+    <MessageBar message={messagesByPriority.find(Boolean)} mutedBackground={mutedBackground} />
   );
 }

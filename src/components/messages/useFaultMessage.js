@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import {
-  canTrackWith,
-  improveLocationAccess,
+  isTrackingPermitted,
+  requestFullLocationAccess,
   selectHasSaveFailed,
   selectLocationAccess,
   selectToast,
@@ -21,12 +21,12 @@ export function useFaultMessage() {
   if (errorKey) {
     return { id: errorKey, tone: 'error', icon: 'alert-circle-outline', text: t(errorKey) };
   }
-  if (access === null || canTrackWith(access)) return null;
+  if (access === null || isTrackingPermitted(access)) return null;
   return {
     id: 'location',
     tone: 'error',
     icon: 'map-marker-off-outline',
     text: t(`location.${access}.cockpit`),
-    action: { label: t('messages.fix'), onPress: () => dispatch(improveLocationAccess()) },
+    action: { label: t('messages.fix'), onPress: () => dispatch(requestFullLocationAccess()) },
   };
 }

@@ -18,10 +18,10 @@ const SWIPE_HINT = { icon: 'gesture-swipe-horizontal', translationKey: 'messages
 function useHint(isNormalMode) {
   const { t } = useTranslation();
   const { data: summary } = useStorageSummaryQuery();
-  const isSwipeTurn = Math.floor(useNow(HINT_DURATION_MS) / HINT_DURATION_MS) % 2 === 1;
+  const isSwipeHintDue = Math.floor(useNow(HINT_DURATION_MS) / HINT_DURATION_MS) % 2 === 1;
   if (!summary || summary.rallyCount > HINTED_RALLY_COUNT) return null;
-  const { icon, translationKey } = isSwipeTurn && isNormalMode ? SWIPE_HINT : HOLD_HINT;
-  return { id: 'hint', tone: 'quiet', icon, text: t(translationKey) };
+  const { icon, translationKey } = isSwipeHintDue && isNormalMode ? SWIPE_HINT : HOLD_HINT;
+  return { id: 'hint', tone: 'muted', icon, text: t(translationKey) };
 }
 
 function useRunningTestNotice(isNormalMode) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { CorrectDistanceSheet } from '../../components';
+import { CorrectDistanceSheet, SheetBackground } from '../../components';
 import { useExitWhenRallyEnds, useLayoutSize } from '../../hooks';
 import { changeCockpitView, selectCockpit, selectIsRallyActive } from '../../redux';
 import { useServices } from '../../services';
@@ -25,7 +25,7 @@ const MODES = ['normal', 'regularity'];
 function Page({ isCurrent, geometry, children }) {
   const gap = geometry.isCompact ? spacing.sm : spacing.md;
   return (
-    <View aria-hidden={!isCurrent} style={[styles.flexible, { gap }]}>
+    <View aria-hidden={!isCurrent} collapsable={false} style={[styles.flexible, { gap }]}>
       {children}
     </View>
   );
@@ -92,13 +92,13 @@ function Cockpit({ size }) {
 
   return (
     <>
-      <View aria-hidden={correctionTarget !== null} style={styles.flexible}>
+      <SheetBackground isCovered={correctionTarget !== null}>
         <View style={[styles.flexible, { paddingTop: insets.top, paddingBottom }]}>
           <CockpitHeader geometry={geometry} onStop={() => setIsStopping(true)} />
           <CockpitPager geometry={geometry} onCorrect={setCorrectionTarget} />
         </View>
         <CockpitTargets geometry={geometry} hasMessageRow={correctionTarget === null} />
-      </View>
+      </SheetBackground>
       {correctionTarget ? (
         <CorrectDistanceSheet
           initialTarget={correctionTarget}

@@ -44,7 +44,10 @@ export function RallyRow({ rally, onOpen, onDelete }) {
     >
       <Pressable
         accessibilityRole="button"
-        accessibilityActions={[{ name: 'activate' }, { name: 'delete', label: t('common.delete') }]}
+        accessibilityActions={[
+          { name: 'activate', label: t('home.viewRally') },
+          { name: 'delete', label: t('common.delete') },
+        ]}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' ? onDelete(rally) : onOpen(rally)
         }

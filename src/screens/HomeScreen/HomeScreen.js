@@ -77,7 +77,7 @@ export function HomeScreen({ navigation }) {
   const isRallyActive = useSelector(selectIsRallyActive);
   const access = useSelector(selectLocationAccess);
   const { data: summary } = useStorageSummaryQuery();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isBlocked = BLOCKING_ACCESS.includes(access);
 
   // The total of a running rally grows while Home is covered.
@@ -88,7 +88,7 @@ export function HomeScreen({ navigation }) {
   );
 
   function openCockpit() {
-    setIsAsking(false);
+    setIsDialogOpen(false);
     navigation.navigate('Cockpit');
   }
 
@@ -101,7 +101,7 @@ export function HomeScreen({ navigation }) {
   }
 
   async function replaceRally() {
-    setIsAsking(false);
+    setIsDialogOpen(false);
     await dispatch(stopRally());
     await startNewRally();
   }
@@ -122,7 +122,7 @@ export function HomeScreen({ navigation }) {
       <ScreenScrollView contentStyle={styles.content}>
         <StartDial
           isDisabled={isBlocked}
-          onPress={isRallyActive ? () => setIsAsking(true) : startNewRally}
+          onPress={isRallyActive ? () => setIsDialogOpen(true) : startNewRally}
         />
         {isBlocked ? <LocationNotice access={access} /> : null}
         {summary?.latestRally?.endReason === 'auto_idle' ? (
@@ -131,11 +131,11 @@ export function HomeScreen({ navigation }) {
         {isRallyActive ? <ResumeCard /> : null}
         <HistoryLink summary={summary} onPress={() => navigation.navigate('History')} />
       </ScreenScrollView>
-      {isAsking && isRallyActive ? (
+      {isDialogOpen && isRallyActive ? (
         <ActiveRallyDialog
           onResume={openCockpit}
           onReplace={replaceRally}
-          onClose={() => setIsAsking(false)}
+          onClose={() => setIsDialogOpen(false)}
         />
       ) : null}
     </Screen>

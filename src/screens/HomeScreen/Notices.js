@@ -7,7 +7,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { AppText, Button, Card } from '../../components';
 import { formatTimeOfDay } from '../../format';
-import { cockpitChanged, improveLocationAccess, selectCockpit } from '../../redux';
+import { cockpitChanged, requestFullLocationAccess, selectCockpit } from '../../redux';
 import { colors, spacing } from '../../theme';
 
 function NoticeCard({ icon, title, body, actionLabel, onAction }) {
@@ -36,12 +36,12 @@ export function LocationNotice({ access }) {
       title={t(`location.${access}.title`)}
       body={t(`location.${access}.body`)}
       actionLabel={t('common.openSettings')}
-      onAction={() => dispatch(improveLocationAccess())}
+      onAction={() => dispatch(requestFullLocationAccess())}
     />
   );
 }
 
-/** Says once that the latest rally ended by itself: until the user leaves Home. */
+/** Reports the automatic end of the latest rally, until the user first leaves Home. */
 export function AutoEndNotice({ rally }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();

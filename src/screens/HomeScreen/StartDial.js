@@ -64,7 +64,7 @@ export function StartDial({ isDisabled, onPress }) {
           </Touchable>
         </View>
         {isDisabled ? null : (
-          <AppText color={colors.mutedText} align="center" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText color={colors.mutedText} align="center">
             {t('home.tagline')}
           </AppText>
         )}

@@ -14,6 +14,7 @@ import {
   MessageRow,
   PinCard,
   RouteMap,
+  SheetBackground,
   useMapPadding,
 } from '../../components';
 import { useExitWhenRallyEnds, useRallyPins, useRallyRoute } from '../../hooks';
@@ -45,8 +46,8 @@ function MapMessageRow({ hasRouteFailed }) {
   return (
     <MessageRow
       notice={hasRouteFailed ? { ...routeError, text: t('map.routeFailed') } : null}
-      hint={{ id: 'hint', tone: 'quiet', icon: 'gesture-tap', text: t('map.hint') }}
-      quietBackground={colors.surface}
+      hint={{ id: 'hint', tone: 'muted', icon: 'gesture-tap', text: t('map.hint') }}
+      mutedBackground={colors.surface}
     />
   );
 }
@@ -116,32 +117,34 @@ function LiveMap() {
 
   return (
     <>
-      <RouteMap
-        initialRegion={camera.initialRegion}
-        target={selectedPin ?? camera.target}
-        chunks={route.chunks}
-        pins={pins}
-        padding={padding}
-        onPan={camera.stopFollowing}
-        onPressMap={handleMapPress}
-        onPressPin={selectPin}
-      />
-      <KeyboardAvoidingView behavior="padding" enabled={search.isOpen} style={styles.controls}>
-        <MapOverlay
-          header={
-            <SearchField
-              query={search.query}
-              onChange={(query) => setSearch({ ...search, query, isOpen: true })}
-              onFocus={() => setSearch({ ...search, isOpen: true })}
-              onClear={() => setSearch(NO_SEARCH)}
-            />
-          }
-        >
-          {renderPanel()}
-          <MapMessageRow hasRouteFailed={route.status === 'error'} />
-          <MapReadout onCorrect={setCorrectionTarget} />
-        </MapOverlay>
-      </KeyboardAvoidingView>
+      <SheetBackground isCovered={correctionTarget !== null}>
+        <RouteMap
+          initialRegion={camera.initialRegion}
+          target={selectedPin ?? camera.target}
+          chunks={route.chunks}
+          pins={pins}
+          padding={padding}
+          onPan={camera.stopFollowing}
+          onPressMap={handleMapPress}
+          onPressPin={selectPin}
+        />
+        <KeyboardAvoidingView behavior="padding" enabled={search.isOpen} style={styles.controls}>
+          <MapOverlay
+            header={
+              <SearchField
+                query={search.query}
+                onChange={(query) => setSearch({ ...search, query, isOpen: true })}
+                onFocus={() => setSearch({ ...search, isOpen: true })}
+                onClear={() => setSearch(NO_SEARCH)}
+              />
+            }
+          >
+            {renderPanel()}
+            <MapMessageRow hasRouteFailed={route.status === 'error'} />
+            <MapReadout onCorrect={setCorrectionTarget} />
+          </MapOverlay>
+        </KeyboardAvoidingView>
+      </SheetBackground>
       {correctionTarget ? (
         <CorrectDistanceSheet
           initialTarget={correctionTarget}

@@ -26,7 +26,7 @@ export function TypeSelector({ value, onChange }) {
               variant="chip"
               color={isSelected ? colors.onAccent : colors.text}
               numberOfLines={1}
-              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1}
             >
               {t(`pinTypes.${type}`)}
             </AppText>

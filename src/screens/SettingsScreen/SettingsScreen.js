@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Card, Chevron, ListRow, Screen, ScreenHeader, ScreenScrollView } from '../../components';
+import {
+  Card,
+  Chevron,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+  SheetBackground,
+} from '../../components';
 import { selectSettings, settingsChanged } from '../../redux';
 import { spacing } from '../../theme';
 import { LanguageSheet } from './LanguageSheet';
@@ -16,23 +24,25 @@ export function SettingsScreen({ navigation }) {
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
   return (
     <>
-      <Screen>
-        <ScreenHeader title={t('settings.title')} />
-        <ScreenScrollView contentStyle={styles.content}>
-          <CockpitSection onChooseLanguage={() => setIsChoosingLanguage(true)} />
-          <LocationSection />
-          <DataSection />
-          <Card style={styles.about}>
-            <ListRow
-              icon="information-outline"
-              title={t('about.title')}
-              description={t('about.description')}
-              trailing={<Chevron />}
-              onPress={() => navigation.navigate('About')}
-            />
-          </Card>
-        </ScreenScrollView>
-      </Screen>
+      <SheetBackground isCovered={isChoosingLanguage}>
+        <Screen>
+          <ScreenHeader title={t('settings.title')} />
+          <ScreenScrollView contentStyle={styles.content}>
+            <CockpitSection onChooseLanguage={() => setIsChoosingLanguage(true)} />
+            <LocationSection />
+            <DataSection />
+            <Card style={styles.about}>
+              <ListRow
+                icon="information-outline"
+                title={t('about.title')}
+                description={t('about.description')}
+                trailing={<Chevron />}
+                onPress={() => navigation.navigate('About')}
+              />
+            </Card>
+          </ScreenScrollView>
+        </Screen>
+      </SheetBackground>
       {isChoosingLanguage ? (
         <LanguageSheet
           value={language}

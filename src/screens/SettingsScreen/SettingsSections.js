@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Switch } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -15,7 +15,7 @@ import {
 } from '../../components';
 import {
   deleteAllRallies,
-  improveLocationAccess,
+  requestFullLocationAccess,
   selectIsRallyActive,
   selectLocationAccess,
   selectSettings,
@@ -56,7 +56,11 @@ export function CockpitSection({ onChooseLanguage }) {
           description={t('settings.soundDescription')}
           role="switch"
           aria-checked={soundOn}
-          trailing={<Switch aria-hidden value={soundOn} style={styles.switch} />}
+          trailing={
+            <View aria-hidden style={styles.switch}>
+              <Switch value={soundOn} />
+            </View>
+          }
           onPress={() => dispatch(settingsChanged({ soundOn: !soundOn }))}
         />
         <Divider isInset />
@@ -92,7 +96,7 @@ export function LocationSection() {
               color={isComplete ? colors.success : colors.warning}
             />
           }
-          onPress={() => dispatch(improveLocationAccess())}
+          onPress={() => dispatch(requestFullLocationAccess())}
         />
       </Card>
     </>

@@ -33,36 +33,41 @@ function renderItem({ item }) {
 }
 
 function Wheel({ label, items, value, isCompact, onChange }) {
+  const { t } = useTranslation();
   const { WheelPicker } = useServices();
   // The picker scrolls to its `value`, so that follows only once the wheel is at rest.
-  const [restingValue, setRestingValue] = useState(value);
+  const [committedValue, setCommittedValue] = useState(value);
 
-  function settleAt(nextValue) {
-    setRestingValue(nextValue);
+  function commitValue(nextValue) {
+    setCommittedValue(nextValue);
     onChange(nextValue);
   }
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }) {
     const nextValue = value + (actionName === 'increment' ? 1 : -1);
-    if (items[nextValue]) settleAt(nextValue);
+    if (items[nextValue]) commitValue(nextValue);
   }
 
   return (
     <View
       accessible
-      role="slider"
+      // `role="slider"` does not make the view adjustable on iOS.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={items.length - 1}
       aria-valuenow={value}
       aria-valuetext={String(value)}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      accessibilityActions={[
+        { name: 'increment', label: t('testEditor.increase') },
+        { name: 'decrement', label: t('testEditor.decrease') },
+      ]}
       onAccessibilityAction={handleAccessibilityAction}
       style={styles.column}
     >
       <WheelPicker
         data={items}
-        value={restingValue}
+        value={committedValue}
         width={WHEEL_WIDTH}
         itemHeight={MIN_TOUCH_SIZE}
         visibleItemCount={isCompact ? 3 : 5}
@@ -71,7 +76,7 @@ function Wheel({ label, items, value, isCompact, onChange }) {
         renderOverlay={null}
         // Reporting during the spin lets Save store the value that is shown.
         onValueChanging={({ item }) => onChange(item.value)}
-        onValueChanged={({ item }) => settleAt(item.value)}
+        onValueChanged={({ item }) => commitValue(item.value)}
       />
     </View>
   );

@@ -9,6 +9,7 @@ import {
   ScreenFooter,
   ScreenHeader,
   ScreenScrollView,
+  SheetBackground,
   StateView,
   TestsLoadGate,
 } from '../../components';
@@ -68,39 +69,41 @@ export function TestListScreen({ navigation }) {
 
   return (
     <>
-      <Screen>
-        <ScreenHeader title={t('tests.title')} />
-        <TestsLoadGate>
-          {tests.length === 0 ? (
-            <StateView
-              icon="timer-outline"
-              title={t('tests.emptyTitle')}
-              body={t('tests.emptyBody')}
-            />
-          ) : (
-            <ScreenScrollView>
-              {tests.map((test) => (
-                <TestCard
-                  key={test.id}
-                  test={test}
-                  isSelected={test.id === currentTest.id}
-                  onSelect={() => showInChronometer(test)}
-                  onOpenMenu={() => setMenuTestId(test.id)}
-                />
-              ))}
-            </ScreenScrollView>
-          )}
-          <ScreenFooter>
-            <CopyButton />
-            <Button
-              isLarge
-              icon="plus"
-              label={t('tests.add')}
-              onPress={() => navigation.navigate('TestEditor')}
-            />
-          </ScreenFooter>
-        </TestsLoadGate>
-      </Screen>
+      <SheetBackground isCovered={Boolean(menuTest)}>
+        <Screen>
+          <ScreenHeader title={t('tests.title')} />
+          <TestsLoadGate>
+            {tests.length === 0 ? (
+              <StateView
+                icon="timer-outline"
+                title={t('tests.emptyTitle')}
+                body={t('tests.emptyBody')}
+              />
+            ) : (
+              <ScreenScrollView>
+                {tests.map((test) => (
+                  <TestCard
+                    key={test.id}
+                    test={test}
+                    isSelected={test.id === currentTest.id}
+                    onSelect={() => showInChronometer(test)}
+                    onOpenMenu={() => setMenuTestId(test.id)}
+                  />
+                ))}
+              </ScreenScrollView>
+            )}
+            <ScreenFooter>
+              <CopyButton />
+              <Button
+                isLarge
+                icon="plus"
+                label={t('tests.add')}
+                onPress={() => navigation.navigate('TestEditor')}
+              />
+            </ScreenFooter>
+          </TestsLoadGate>
+        </Screen>
+      </SheetBackground>
       {menuTest ? <TestMenu test={menuTest} onClose={() => setMenuTestId(null)} /> : null}
     </>
   );

@@ -23,7 +23,7 @@ function SkipButton() {
   );
 }
 
-/** A ready or running test. It leaves room at its foot for the button that overlays the pager. */
+/** A ready or running test. Its bottom padding is for the button that overlays the pager. */
 export function ActiveTest({ test, geometry }) {
   const { t } = useTranslation();
   const { run } = test;
