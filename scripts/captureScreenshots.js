@@ -16,7 +16,7 @@ const SCENARIOS = {
   ...regularityScenarios,
   ...reviewScenarios,
 };
-const SETTLE_MS = 450;
+const TRANSITION_MS = 450;
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
@@ -36,7 +36,7 @@ async function runScenario(browser, previewUrl, name, phone, language) {
   let imageCount = 0;
 
   async function capture(stateName) {
-    await app.page.waitForTimeout(SETTLE_MS);
+    await app.page.waitForTimeout(TRANSITION_MS);
     imageCount += 1;
     const number = String(imageCount).padStart(2, '0');
     await app.page.screenshot({ path: `${directory}/${name}-${number}-${stateName}.png` });

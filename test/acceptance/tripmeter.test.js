@@ -62,7 +62,7 @@ it('acceptance check 5: 500 m driven while paused leave the total unchanged', as
   await pressButton('Pause');
   await app.simulator.driveDistance(500);
   await pressButton('Resume counting');
-  await app.simulator.park(1);
+  await app.simulator.parkCar(1);
 
   expect(getDigits('total')).toBe('1.00');
 });

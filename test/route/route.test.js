@@ -8,8 +8,8 @@ async function followRoute(initialFixes) {
   let route = null;
   let loading = null;
   const loader = createRouteLoader(rally.recorder.readTrackPage, (update) => (route = update));
-  rally.recorder.events.on('track', (t) => (loading = loader.loadFrom(t)));
-  await loader.loadFrom();
+  rally.recorder.events.on('track', (t) => (loading = loader.loadPoints(t)));
+  await loader.loadPoints();
   return {
     getChunks: () => route.chunks,
     async recordFixes(fixes) {
@@ -63,7 +63,7 @@ it('does not draw an outlier that came first', async () => {
 it('reports a failed read', async () => {
   const onChange = jest.fn();
 
-  await createRouteLoader(() => Promise.reject(new Error('I/O')), onChange).loadFrom();
+  await createRouteLoader(() => Promise.reject(new Error('I/O')), onChange).loadPoints();
 
   expect(onChange).toHaveBeenLastCalledWith({ chunks: [], status: 'error' });
 });

@@ -7,7 +7,7 @@ import {
   advanceTimers,
   performGesture,
   pressButton,
-  runAndSettle,
+  runAndFlush,
   swipeToPage,
 } from '../support/renderApp';
 
@@ -56,7 +56,7 @@ it('times a tap when the finger lands', async () => {
   const { handlers } = getByGestureTestId('chronometer-tap');
   app.clock.advance(60_000);
 
-  await runAndSettle(() => {
+  await runAndFlush(() => {
     handlers.onBegin({ state: State.BEGAN });
     app.clock.advance(1500);
     handlers.onEnd({ state: State.END }, true);
@@ -105,7 +105,7 @@ it('records no hit for a skipped waypoint', async () => {
 it('counts up, marked as late, past zero', async () => {
   const app = await startTest();
 
-  await app.passTime(62_500);
+  await app.advanceClock(62_500);
 
   expect(getDigits('countdown')).toBe('+0:02.5');
   expect(screen.getByText('Late for waypoint 1')).toBeOnTheScreen();

@@ -10,7 +10,7 @@ import {
   performAccessibilityAction,
   performGesture,
   pressButton,
-  runAndSettle,
+  runAndFlush,
   typeText,
 } from '../support/renderApp';
 
@@ -22,7 +22,7 @@ async function driveFor(distanceM, phone) {
 
 async function driveThroughGap() {
   const app = await driveFor(1000);
-  await app.deliverFixes(app.simulator.travel(90).slice(-1));
+  await app.deliverFixes(app.simulator.generateFixes(90).slice(-1));
   return app;
 }
 
@@ -35,7 +35,7 @@ it('shows speed, average and stage time', async () => {
 it('advances the digits between fixes', async () => {
   const app = await driveFor(1000);
 
-  await app.passTime(1000);
+  await app.advanceClock(1000);
 
   expect(getDigits('interval')).toBe('1.02');
 });
@@ -52,7 +52,7 @@ describe('GPS badge', () => {
   it('reads "No GPS", with a dash for speed, after 10 s without a fix', async () => {
     const app = await driveFor(100);
 
-    await app.passTime(10_001);
+    await app.advanceClock(10_001);
     await advanceTimers(1000);
 
     expect(screen.getByText('No GPS')).toBeOnTheScreen();
@@ -244,7 +244,7 @@ describe('failed writes', () => {
     const app = await driveWithFailingWrites();
     await endRally();
 
-    await runAndSettle(() => (app.faults.failWrites = false));
+    await runAndFlush(() => (app.faults.failWrites = false));
     await advanceTimers(5000);
 
     expect(getDigits('rally-distance')).toBe('1.50');

@@ -7,16 +7,16 @@ import { createFakePhone } from './fakePhone';
 import { createRoadSimulator } from './straightRoad';
 
 // Long enough for a screen transition and for the message row to accept taps again.
-const SETTLE_MS = 800;
+const TRANSITION_MS = 800;
 
 beforeEach(() => jest.useFakeTimers());
 
 /** Runs the app's timers. The phone's clock is separate, and moves only when a test moves it. */
-export function advanceTimers(durationMs = SETTLE_MS) {
+export function advanceTimers(durationMs = TRANSITION_MS) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function runAndSettle(action) {
+export async function runAndFlush(action) {
   await act(async () => {
     action();
   });
@@ -44,7 +44,7 @@ export async function typeText(label, text) {
 
 export function performGesture(gestureTestId, event = {}) {
   const states = [State.BEGAN, State.ACTIVE, State.END];
-  return runAndSettle(() =>
+  return runAndFlush(() =>
     fireGestureHandler(
       getByGestureTestId(gestureTestId),
       states.map((state) => ({ ...event, state })),
@@ -53,13 +53,13 @@ export function performGesture(gestureTestId, event = {}) {
 }
 
 export function performAccessibilityAction(element, actionName) {
-  return runAndSettle(() =>
+  return runAndFlush(() =>
     fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }),
   );
 }
 
 export function swipeToPage(position) {
-  return runAndSettle(() =>
+  return runAndFlush(() =>
     fireEvent(screen.getByTestId('pager'), 'pageSelected', { nativeEvent: { position } }),
   );
 }
@@ -74,14 +74,14 @@ export async function launchApp(phone = createFakePhone()) {
   }
 
   await mountApp();
-  const deliverFixes = (fixes) => runAndSettle(() => phone.state.onFixes?.(fixes));
+  const deliverFixes = (fixes) => runAndFlush(() => phone.state.onFixes?.(fixes));
   return {
     ...phone,
     deliverFixes,
     simulator: createRoadSimulator(phone.clock, deliverFixes),
-    setLocked: (isLocked) => runAndSettle(() => phone.services.lifecycle.emit(!isLocked)),
-    setOffline: (isOffline) => runAndSettle(() => phone.services.network.emit(isOffline)),
-    passTime: (durationMs) => runAndSettle(() => phone.clock.advance(durationMs)),
+    setLocked: (isLocked) => runAndFlush(() => phone.services.lifecycle.emit(!isLocked)),
+    setOffline: (isOffline) => runAndFlush(() => phone.services.network.emit(isOffline)),
+    advanceClock: (durationMs) => runAndFlush(() => phone.clock.advance(durationMs)),
     async relaunch() {
       screen.unmount();
       await mountApp();

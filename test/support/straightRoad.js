@@ -37,7 +37,7 @@ export function createRoadSimulator(clock, deliverFixes) {
   let distanceM = 0;
 
   /** Returns the fixes without delivering them. */
-  function travel(durationS, speedMps = 20) {
+  function generateFixes(durationS, speedMps = 20) {
     return Array.from({ length: durationS }, () => {
       clock.advance(1000);
       distanceM += speedMps;
@@ -46,10 +46,11 @@ export function createRoadSimulator(clock, deliverFixes) {
   }
 
   return {
-    travel,
+    generateFixes,
     getPosition: () => getRoadPosition(distanceM),
     sendFix: (speedMps = 20) => deliverFixes([createFix(clock.now(), distanceM, { speedMps })]),
-    driveDistance: (lengthM, speedMps = 20) => deliverFixes(travel(lengthM / speedMps, speedMps)),
-    park: (durationS) => deliverFixes(travel(durationS, 0)),
+    driveDistance: (lengthM, speedMps = 20) =>
+      deliverFixes(generateFixes(lengthM / speedMps, speedMps)),
+    parkCar: (durationS) => deliverFixes(generateFixes(durationS, 0)),
   };
 }

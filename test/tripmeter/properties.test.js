@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFix, START_T } from '../support/straightRoad';
 import { startEmptyRally } from '../support/testRally';

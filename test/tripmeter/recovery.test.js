@@ -8,7 +8,7 @@ it('continues after a kill and counts the short gap', async () => {
   await rally.simulator.driveDistance(1200, 15);
 
   await rally.restart();
-  await rally.recordFixes(rally.simulator.travel(20, 15).slice(-1));
+  await rally.recordFixes(rally.simulator.generateFixes(20, 15).slice(-1));
 
   expect(rally.getReading()).toMatchObject({
     totalM: expect.closeTo(42_600),

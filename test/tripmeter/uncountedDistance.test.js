@@ -150,7 +150,7 @@ describe.each([
     const rally = await startTestRally();
     await rally.simulator.driveDistance(1000);
     await rally.recorder.pauseRally();
-    const pausedFixes = rally.simulator.travel(25);
+    const pausedFixes = rally.simulator.generateFixes(25);
     if (hasFixes) await rally.recordFixes(pausedFixes);
     await rally.recorder.resumeRally();
     await rally.simulator.driveDistance(1000);
