@@ -14,6 +14,7 @@ async function startPreview() {
   const simulator = createSimulator(controls);
   const services = await createPreviewServices(controls, simulator);
   const preview = {
+    database: services.database,
     setControls: controls.setValues,
     advanceTime: simulator.advanceTime,
     injectJump: simulator.injectJump,

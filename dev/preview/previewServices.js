@@ -6,13 +6,14 @@ import { SchematicMap } from '../../src/components';
 import { createDatabase } from '../../src/database';
 import { createFeedback } from '../../src/device/feedback';
 import { photoPicker } from '../../src/device/photoPicker';
-import { openGazetteer, openUserDatabase } from '../../src/device/sqlite';
+import { openUserDatabase } from '../../src/device/sqlite';
 import { system } from '../../src/device/system';
 import { createRecorder } from '../../src/tripmeter';
 import { BrowserPager } from '../standIns/BrowserPager';
 import { BrowserWheelPicker } from '../standIns/BrowserWheelPicker';
 import { injectWriteFaults } from '../standIns/faultyConnection';
 import { browserExportStore, createBrowserPhotoStore } from '../standIns/files';
+import { openGazetteerInMemory } from '../standIns/gazetteer';
 import { createPhoneStandIns } from '../standIns/phone';
 
 /** @returns {Promise<import('../../src/services').Services>} */
@@ -34,7 +35,7 @@ export async function createPreviewServices(controls, simulator) {
     database,
     recorder: createRecorder({ database, clock, generateId: randomUUID }),
     settingsStorage: AsyncStorage,
-    openGazetteer,
+    openGazetteer: openGazetteerInMemory,
     photoStore: await createBrowserPhotoStore(),
     photoPicker: { ...photoPicker, pickPhoto },
     exportStore: browserExportStore,

@@ -1,4 +1,4 @@
-import { enterDistance, waitForMessageExpiry } from './steps';
+import { enterDistance, waitForMessageExpiry } from '../support/previewSteps';
 
 async function captureHome(app, capture) {
   await app.findText(app.t('home.historyEmpty')).waitFor();

@@ -1,4 +1,5 @@
-import { addNote, LONG_NOTE, waitForMessageExpiry } from './steps';
+import { addNote, waitForMessageExpiry } from '../support/previewSteps';
+import { LONG_NOTE } from './longTexts';
 
 async function captureNoteForm(app, capture) {
   await app.startRally();
@@ -55,7 +56,6 @@ async function captureMap(app, capture) {
   await capture('marker-dropped');
   await waitForMessageExpiry(app);
   await app.tap('map.fitRoute');
-  await app.findText('Sospel').waitFor();
   await capture('whole-route');
   await app.tap('map.follow');
   await app.tap('pinTypes.marker');

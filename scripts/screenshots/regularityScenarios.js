@@ -1,37 +1,26 @@
-import { LONG_NAME, waitForMessageExpiry } from './steps';
-
-async function enterWaypoint(app, minutes, seconds) {
-  await app.turnWheel('minutes', minutes);
-  await app.turnWheel('seconds', seconds);
-}
+import {
+  endRally,
+  enterTest,
+  setWaypointTime,
+  tapChronometerAfter,
+  waitForMessageExpiry,
+} from '../support/previewSteps';
+import { LONG_NAME } from './longTexts';
 
 async function captureEditor(app, capture) {
-  await app.tap('tests.add');
-  await app.fillField('common.name', 'Test 1 · Col de Braus');
-  await enterWaypoint(app, 1, 0);
-  for (const [minutes, seconds] of [
-    [2, 30],
-    [2, 15],
-  ]) {
-    await app.tap('testEditor.add');
-    await enterWaypoint(app, minutes, seconds);
-  }
+  await enterTest(app, 'Test 1 · Col de Braus', [60, 150, 135]);
   await capture('editor-error');
-  await enterWaypoint(app, 3, 40);
+  await setWaypointTime(app, 220);
   await app.tap('testEditor.add');
-  await enterWaypoint(app, 5, 5);
+  await setWaypointTime(app, 305);
   await capture('editor');
   await app.tap('common.save');
 }
 
 async function captureRun(app, capture) {
-  const tapAfter = async (seconds) => {
-    await app.advanceSeconds(seconds);
-    await app.findById('chronometer').click();
-  };
-  await tapAfter(1);
-  await tapAfter(63);
-  await tapAfter(86.6);
+  await tapChronometerAfter(app, 1);
+  await tapChronometerAfter(app, 63);
+  await tapChronometerAfter(app, 86.6);
   await waitForMessageExpiry(app);
   await app.advanceSeconds(58);
   await capture('running');
@@ -44,9 +33,9 @@ async function captureRun(app, capture) {
   await app.advanceSeconds(19);
   await capture('overdue');
   await app.tap('chronometer.skip');
-  await tapAfter(72.2);
+  await tapChronometerAfter(app, 72.2);
   await capture('all-passed');
-  await tapAfter(2);
+  await tapChronometerAfter(app, 2);
   await capture('finished');
 }
 
@@ -70,8 +59,7 @@ async function captureRegularity(app, capture) {
   await app.tap('common.back');
   await captureRun(app, capture);
 
-  await app.tap('cockpit.stop');
-  await app.tap('stop.end');
+  await endRally(app);
   await app.tap('common.back');
   await app.startRally();
   await app.tap('cockpit.toRegularity');

@@ -1,4 +1,4 @@
-import { LONG_NAME } from './steps';
+import { LONG_NAME } from './longTexts';
 
 async function scrollToTop(locator) {
   await locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
@@ -6,7 +6,7 @@ async function scrollToTop(locator) {
 
 async function captureRallyDetail(app, capture) {
   await app.tapButton(/Col de Turini/);
-  await app.findText(/^(Sospel|Menton|Tende|Lantosque)$/).waitFor();
+  await app.findText(/^(Sospel|Breil-sur-Roya|Tende)$/).waitFor();
   await capture('detail');
   await scrollToTop(app.findText(app.t('notes.title')));
   await capture('detail-notes');

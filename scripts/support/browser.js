@@ -11,7 +11,7 @@ const CHROMIUM_FLAGS = [
 ];
 
 /** Launches the browser in `CHROMIUM_PATH`, or else `chromium` from the PATH. */
-export async function launchBrowser() {
+export async function launchBrowser(extraFlags = []) {
   const executablePath = await which(process.env.CHROMIUM_PATH ?? 'chromium');
-  return chromium.launch({ executablePath, args: CHROMIUM_FLAGS });
+  return chromium.launch({ executablePath, args: [...CHROMIUM_FLAGS, ...extraFlags] });
 }

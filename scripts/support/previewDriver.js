@@ -95,6 +95,11 @@ export async function openPreview(browser, previewUrl, options = {}) {
   page.on('console', (message) => message.type() === 'error' && consoleErrors.push(message.text()));
   page.on('pageerror', (error) => consoleErrors.push(error.message));
 
+  if (options.isReleaseBuild) {
+    await page.route('**/index.bundle*', (route) =>
+      route.continue({ url: route.request().url().replace('dev=true', 'dev=false') }),
+    );
+  }
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
   await page.goto(`${previewUrl}?${new URLSearchParams({ speed: 0, ...controls })}`);

@@ -3,7 +3,7 @@ export * as markerRepository from './markerRepository';
 export * as noteRepository from './noteRepository';
 export { forEachTrackPage, yieldToEventLoop } from './pagination';
 export { createPendingWrites } from './pendingWrites';
-export { readRallyGraph } from './rallyGraph';
+export { readRallyDetail, readRallyGraph } from './rallyGraph';
 export * as rallyRepository from './rallyRepository';
 export * as regularityRepository from './regularityRepository';
 export * as trackRepository from './trackRepository';

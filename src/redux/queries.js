@@ -4,8 +4,8 @@ import {
   markerRepository,
   noteRepository,
   rallyRepository,
+  readRallyDetail,
   regularityRepository,
-  tripRepository,
 } from '../database';
 import { selectLastFix } from './tripSlice';
 
@@ -15,16 +15,6 @@ async function toQueryResult(promise) {
   } catch (error) {
     return { error: { message: error.message } };
   }
-}
-
-async function readRallyDetail(connection, rallyId) {
-  const rally = await rallyRepository.readRally(connection, rallyId);
-  if (!rally) throw new Error(`Rally ${rallyId} does not exist`);
-  return {
-    rally,
-    correctionCount: await tripRepository.countTotalCorrections(connection, rallyId),
-    tests: await regularityRepository.readTests(connection, rallyId),
-  };
 }
 
 function defineRead(builder, read, tag) {

@@ -77,3 +77,13 @@ export function roundDownToStep(value) {
   const magnitude = 10 ** Math.floor(Math.log10(value));
   return [5, 2, 1].find((step) => step * magnitude <= value) * magnitude;
 }
+
+/** Keeps the first of any `{ x, y }` items that are closer than `width` and `height` pixels. */
+export function removeOverlaps(items, width, height) {
+  const retained = [];
+  for (const item of items) {
+    const overlaps = ({ x, y }) => Math.abs(x - item.x) < width && Math.abs(y - item.y) < height;
+    if (!retained.some(overlaps)) retained.push(item);
+  }
+  return retained;
+}

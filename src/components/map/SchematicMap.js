@@ -8,7 +8,7 @@ import { colors } from '../../theme';
 import { PlaceLabels } from './PlaceLabels';
 import { SchematicCanvas } from './SchematicCanvas';
 import { SchematicControls, useScaleBar } from './SchematicControls';
-import { SchematicPin } from './SchematicPin';
+import { SchematicPins } from './SchematicPins';
 import { useSchematicCamera } from './useSchematicCamera';
 
 const MAX_TAP_SLIDE = 10;
@@ -68,6 +68,7 @@ export function SchematicMap({
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.map]} onLayout={handleLayout}>
+      <PlaceLabels viewport={viewport} />
       <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}>
         <View testID="schematic-map" collapsable={false} style={StyleSheet.absoluteFill}>
           <SchematicCanvas
@@ -78,12 +79,7 @@ export function SchematicMap({
           />
         </View>
       </GestureDetector>
-      <PlaceLabels viewport={viewport} />
-      {pins.map((pin) => {
-        const pixel = viewport.toPixel(pin);
-        if (!viewport.isVisible(pixel)) return null;
-        return <SchematicPin key={pin.key} pin={pin} pixel={pixel} onPress={onPressPin} />;
-      })}
+      <SchematicPins pins={pins} viewport={viewport} onPress={onPressPin} />
       <SchematicControls
         scaleBar={scaleBar}
         bottom={padding.bottom}

@@ -1,6 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { Pressable, StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from 'react-native-paper';
 import { useSelector } from 'react-redux';
@@ -27,6 +27,8 @@ function DeleteAction({ onPress }) {
 export function RallyRow({ rally, onOpen, onDelete }) {
   const { t, i18n } = useTranslation();
   const units = useSelector(selectUnits);
+  // The end of a swipe, or a tap that closes the swiped row, does not open the rally.
+  const isSwipedRef = useRef(false);
 
   function renderDeleteAction(_progress, _translation, swipeable) {
     function handlePress() {
@@ -41,9 +43,11 @@ export function RallyRow({ rally, onOpen, onDelete }) {
       overshootRight={false}
       containerStyle={styles.swipeable}
       renderRightActions={renderDeleteAction}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
     >
       <Pressable
-        accessibilityRole="button"
+        role="button"
         accessibilityActions={[
           { name: 'activate', label: t('home.viewRally') },
           { name: 'delete', label: t('common.delete') },
@@ -52,7 +56,7 @@ export function RallyRow({ rally, onOpen, onDelete }) {
           nativeEvent.actionName === 'delete' ? onDelete(rally) : onOpen(rally)
         }
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-        onPress={() => onOpen(rally)}
+        onPress={() => isSwipedRef.current || onOpen(rally)}
       >
         <RouteThumbnail thumbnail={rally.thumbnail} />
         <View style={styles.text}>

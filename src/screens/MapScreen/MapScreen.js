@@ -47,7 +47,7 @@ function MapMessageRow({ hasRouteFailed }) {
     <MessageRow
       notice={hasRouteFailed ? { ...routeError, text: t('map.routeFailed') } : null}
       hint={{ id: 'hint', tone: 'muted', icon: 'gesture-tap', text: t('map.hint') }}
-      mutedBackground={colors.surface}
+      mutedBackground={colors.surfaceVariant}
     />
   );
 }
