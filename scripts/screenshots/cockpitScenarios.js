@@ -1,4 +1,4 @@
-import { enterDistance, waitForMessageExpiry } from '../support/previewSteps';
+import { endRally, enterDistance, waitForMessageExpiry } from '../support/previewSteps';
 
 async function captureHome(app, capture) {
   await app.findText(app.t('home.historyEmpty')).waitFor();
@@ -65,6 +65,9 @@ async function captureDriverLayout(app, capture) {
   await app.setControls({ access: 'always', failWrites: true });
   await app.advanceSeconds(3);
   await capture('write-failure');
+  await endRally(app);
+  await app.tap('detail.export', { format: 'GPX' });
+  await capture('unsaved-detail-and-export-failure');
 }
 
 async function captureCorrection(app, capture) {
@@ -86,6 +89,7 @@ async function captureCorrection(app, capture) {
   await app.tap('cockpit.toCopilot');
   await capture('longest-copilot');
   await app.tap('cockpit.map');
+  await app.findById('route-line').waitFor();
   await capture('longest-map');
 }
 

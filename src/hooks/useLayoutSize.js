@@ -11,5 +11,6 @@ export function useLayoutSize() {
     if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
   }
 
-  return [size ?? windowSize, handleLayout];
+  const { width, height } = size ?? windowSize;
+  return [{ width, height, isMeasured: size !== null }, handleLayout];
 }

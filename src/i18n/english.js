@@ -191,6 +191,7 @@ export const english = {
     following: 'Following your position',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
+    routeLoading: 'Drawing the route…',
     routeFailed: 'The route could not be loaded',
   },
   search: {

@@ -191,6 +191,7 @@ export const spanish = {
     following: 'Siguiendo tu posición',
     zoomIn: 'Acercar',
     zoomOut: 'Alejar',
+    routeLoading: 'Dibujando la ruta…',
     routeFailed: 'No se pudo cargar la ruta',
   },
   search: {

@@ -39,6 +39,7 @@ export function RallyMapScreen({ route: { params } }) {
           chunks={chunks}
           pins={pins}
           padding={padding}
+          isUnderPanel={Boolean(selectedPin)}
           onPan={() => setChosenTarget(null)}
           onPressMap={() => setSelectedKey(null)}
           onPressPin={setSelectedKey}

@@ -83,6 +83,17 @@ describe('History', () => {
     expect(getDigits('total')).toBe('1.00');
   });
 
+  it('has its total refreshed on return from the cockpit', async () => {
+    const app = await openHistoryDuringRally();
+    await pressButton(/Running/);
+    await app.simulator.driveDistance(500);
+
+    await pressButton('Stop');
+    await pressButton('Home (keeps counting)');
+
+    expect(screen.getByText('1 rally · 1.5 km')).toBeOnTheScreen();
+  });
+
   it('stops tracking when the active rally is deleted', async () => {
     const app = await openHistoryDuringRally();
 

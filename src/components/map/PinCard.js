@@ -139,7 +139,7 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   flexible: { flex: 1 },
-  body: { flexGrow: 0, maxHeight: 200 },
+  body: { flexGrow: 0, maxHeight: 164 },
   bodyContent: { gap: spacing.sm },
   photo: { width: '100%', height: 132 },
 });

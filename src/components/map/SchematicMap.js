@@ -23,6 +23,7 @@ const MAX_TAP_SLIDE = 10;
  * @param {import('../../route/chunks').RouteChunk[]} props.chunks
  * @param {{ key: string, kind: string, lat: number, lon: number, label: string }[]} props.pins
  * @param {{ top: number, bottom: number }} props.padding The parts that other views cover.
+ * @param {boolean} [props.isUnderPanel] Hides the zoom buttons and the scale bar.
  */
 export function SchematicMap({
   initialRegion,
@@ -31,12 +32,13 @@ export function SchematicMap({
   pins,
   padding,
   isInteractive,
+  isUnderPanel,
   onPressMap,
   onPressPin,
   onPan,
   onRegionChange,
 }) {
-  const [{ width, height }, handleLayout] = useLayoutSize();
+  const [{ width, height, isMeasured }, handleLayout] = useLayoutSize();
   const frame = { width, height, padding };
   const { projection, viewport, moveCamera } = useSchematicCamera(initialRegion, target, frame);
   const scaleBar = useScaleBar(viewport.scale);
@@ -67,7 +69,10 @@ export function SchematicMap({
     .onChange(({ scaleChange }) => zoomBy(scaleChange));
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.map]} onLayout={handleLayout}>
+    <View
+      style={[StyleSheet.absoluteFill, styles.map, !isMeasured && styles.unmeasured]}
+      onLayout={handleLayout}
+    >
       <PlaceLabels viewport={viewport} />
       <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}>
         <View testID="schematic-map" collapsable={false} style={StyleSheet.absoluteFill}>
@@ -80,15 +85,18 @@ export function SchematicMap({
         </View>
       </GestureDetector>
       <SchematicPins pins={pins} viewport={viewport} onPress={onPressPin} />
-      <SchematicControls
-        scaleBar={scaleBar}
-        bottom={padding.bottom}
-        onZoom={isInteractive ? zoomBy : null}
-      />
+      {isUnderPanel ? null : (
+        <SchematicControls
+          scaleBar={scaleBar}
+          bottom={padding.bottom}
+          onZoom={isInteractive ? zoomBy : null}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   map: { overflow: 'hidden', backgroundColor: colors.mapBackground },
+  unmeasured: { opacity: 0 },
 });

@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { CorrectDistanceSheet, SheetBackground } from '../../components';
 import { useExitWhenRallyEnds, useLayoutSize } from '../../hooks';
-import { changeCockpitView, selectCockpit, selectIsRallyActive } from '../../redux';
+import { changeCockpitView, invalidateTags, selectCockpit, selectIsRallyActive } from '../../redux';
 import { useServices } from '../../services';
 import { colors, spacing } from '../../theme';
 import { getCockpitGeometry } from './cockpitGeometry';
@@ -111,9 +111,14 @@ function Cockpit({ size }) {
 }
 
 export function CockpitScreen() {
+  const dispatch = useDispatch();
   const isRallyActive = useSelector(selectIsRallyActive);
   const [size, handleLayout] = useLayoutSize();
   useExitWhenRallyEnds();
+
+  // Home and History read the rally's total before the cockpit covered them.
+  useEffect(() => () => dispatch(invalidateTags(['Rallies'])), [dispatch]);
+
   return (
     <View style={[styles.flexible, styles.opaque]} onLayout={handleLayout}>
       {isRallyActive ? <Cockpit size={size} /> : null}

@@ -24,7 +24,7 @@ export function DriverReadout({ geometry, onCorrect }) {
   const { isCompact, contentWidth, driverReadoutHeight } = geometry;
 
   const digitWidth = contentWidth - UNIT_WIDTH;
-  const heightOfOtherRows = isCompact ? 116 : 148;
+  const heightOfOtherRows = isCompact ? 120 : 148;
   const maxSize = (driverReadoutHeight - heightOfOtherRows) / DIGIT_HEIGHT_EM;
   const intervalSize = fitDigitSize(intervalText, digitWidth, Math.min(MAX_INTERVAL_SIZE, maxSize));
   const totalSize = fitDigitSize(totalText, digitWidth - TOTAL_LABEL_WIDTH, isCompact ? 46 : 60);
@@ -73,7 +73,7 @@ export function DriverReadout({ geometry, onCorrect }) {
 }
 
 const styles = StyleSheet.create({
-  readout: { paddingHorizontal: spacing.lg, paddingTop: 2 },
+  readout: { paddingHorizontal: spacing.lg, paddingVertical: 2 },
   interval: { flex: 1 },
   intervalDigits: { flex: 1, alignItems: 'flex-end', justifyContent: 'center' },
   total: {

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -18,7 +17,6 @@ import {
 } from '../../components';
 import { formatApproximateDistance } from '../../format';
 import {
-  invalidateTags,
   selectIsRallyActive,
   selectLocationAccess,
   selectRally,
@@ -79,13 +77,6 @@ export function HomeScreen({ navigation }) {
   const { data: summary } = useStorageSummaryQuery();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isBlocked = BLOCKING_ACCESS.includes(access);
-
-  // The total of a running rally grows while Home is covered.
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(invalidateTags(['Rallies']));
-    }, [dispatch]),
-  );
 
   function openCockpit() {
     setIsDialogOpen(false);

@@ -40,12 +40,15 @@ function useTransientPins(position, place) {
   );
 }
 
-function MapMessageRow({ hasRouteFailed }) {
+function MapMessageRow({ routeStatus }) {
   const { t } = useTranslation();
-  const routeError = { id: 'route', tone: 'error', icon: 'alert-circle-outline' };
+  const routeNotices = {
+    loading: { id: 'route', tone: 'muted', icon: 'map-marker-path', text: t('map.routeLoading') },
+    error: { id: 'route', tone: 'error', icon: 'alert-circle-outline', text: t('map.routeFailed') },
+  };
   return (
     <MessageRow
-      notice={hasRouteFailed ? { ...routeError, text: t('map.routeFailed') } : null}
+      notice={routeNotices[routeStatus]}
       hint={{ id: 'hint', tone: 'muted', icon: 'gesture-tap', text: t('map.hint') }}
       mutedBackground={colors.surfaceVariant}
     />
@@ -124,6 +127,7 @@ function LiveMap() {
           chunks={route.chunks}
           pins={pins}
           padding={padding}
+          isUnderPanel={search.isOpen || Boolean(selectedPin)}
           onPan={camera.stopFollowing}
           onPressMap={handleMapPress}
           onPressPin={selectPin}
@@ -140,7 +144,7 @@ function LiveMap() {
             }
           >
             {renderPanel()}
-            <MapMessageRow hasRouteFailed={route.status === 'error'} />
+            <MapMessageRow routeStatus={route.status} />
             <MapReadout onCorrect={setCorrectionTarget} />
           </MapOverlay>
         </KeyboardAvoidingView>
