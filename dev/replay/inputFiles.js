@@ -58,7 +58,7 @@ export function parseTrace(text) {
   if (text.trim() === '') throw new Error(`row 1: expected header "${TRACE_COLUMNS}"`);
   try {
     return parse(text, {
-      bom: true,
+      delimiter: [',', ';', '\t'],
       trim: true,
       record_delimiter: ['\r\n', '\n', '\r'],
       skip_empty_lines: true,

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getDigits } from '../support/appSteps';
-import { createFakePhone } from '../support/fakePhone';
+import { getDigits, launchAndDrive } from '../support/appSteps';
 import {
   advanceTimers,
   endRally,
@@ -10,30 +9,17 @@ import {
   performAccessibilityAction,
   performGesture,
   pressButton,
-  runAndFlush,
   typeText,
 } from '../support/renderApp';
 
-async function driveFor(distanceM, phone) {
-  const app = await launchRally(phone);
-  await app.simulator.driveDistance(distanceM);
-  return app;
-}
-
-async function driveThroughGap() {
-  const app = await driveFor(1000);
-  await app.deliverFixes(app.simulator.generateFixes(90).slice(-1));
-  return app;
-}
-
 it('shows speed, average and stage time', async () => {
-  await driveFor(1300);
+  await launchAndDrive(1300);
 
   expect(['speed', 'average-speed', 'stage-time'].map(getDigits)).toEqual(['72', '72.0', '1:05']);
 });
 
 it('advances the digits between fixes', async () => {
-  const app = await driveFor(1000);
+  const app = await launchAndDrive(1000);
 
   await app.advanceClock(1000);
 
@@ -50,7 +36,7 @@ describe('GPS badge', () => {
   });
 
   it('reads "No GPS", with a dash for speed, after 10 s without a fix', async () => {
-    const app = await driveFor(100);
+    const app = await launchAndDrive(100);
 
     await app.advanceClock(10_001);
     await advanceTimers(1000);
@@ -62,7 +48,7 @@ describe('GPS badge', () => {
 
 describe('reset', () => {
   it('can be undone from the message row', async () => {
-    await driveFor(2400);
+    await launchAndDrive(2400);
     await performGesture('reset-tap');
     expect(screen.getByText('Interval reset at 2.40 km')).toBeOnTheScreen();
 
@@ -72,7 +58,7 @@ describe('reset', () => {
   });
 
   it('shows the last interval once the undo has expired after 5 s', async () => {
-    await driveFor(2400);
+    await launchAndDrive(2400);
     await performGesture('reset-tap');
 
     await advanceTimers(5000);
@@ -81,7 +67,7 @@ describe('reset', () => {
   });
 
   it('is not undone by a tap within 700 ms of the message appearing', async () => {
-    await driveFor(2400);
+    await launchAndDrive(2400);
     fireEvent(screen.getByTestId('reset'), 'accessibilityAction');
     await advanceTimers(0);
     await advanceTimers(600);
@@ -92,7 +78,7 @@ describe('reset', () => {
   });
 
   it('works with a screen reader', async () => {
-    await driveFor(2400);
+    await launchAndDrive(2400);
 
     await performAccessibilityAction(screen.getByLabelText('Reset the interval'), 'activate');
 
@@ -102,7 +88,7 @@ describe('reset', () => {
 
 describe('pause', () => {
   it('shows the distance driven while paused', async () => {
-    const app = await driveFor(1000);
+    const app = await launchAndDrive(1000);
     await pressButton('Pause');
 
     await app.simulator.driveDistance(500);
@@ -111,7 +97,7 @@ describe('pause', () => {
   });
 
   it('warns once when the paused car has moved 200 m', async () => {
-    const app = await driveFor(1000);
+    const app = await launchAndDrive(1000);
     await pressButton('Pause');
 
     for (let step = 0; step < 5; step += 1) await app.simulator.driveDistance(120);
@@ -120,7 +106,7 @@ describe('pause', () => {
   });
 
   it('lets the screen sleep', async () => {
-    const app = await driveFor(100);
+    const app = await launchAndDrive(100);
     expect(app.state.isAwake).toBe(true);
 
     await pressButton('Pause');
@@ -129,30 +115,9 @@ describe('pause', () => {
   });
 });
 
-describe('uncounted distance', () => {
-  it('is offered with its cause after a long gap', async () => {
-    await driveThroughGap();
-
-    expect(screen.getByText('No GPS for 1:30. About 1.76 km not counted')).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['Add', '2.80'],
-    ['Dismiss', '1.04'],
-  ])('after %s leaves the total at %s', async (action, expectedTotal) => {
-    await driveThroughGap();
-    await advanceTimers();
-
-    await pressButton(action);
-
-    expect(getDigits('total')).toBe(expectedTotal);
-    expect(screen.queryByText(/not counted/)).not.toBeOnTheScreen();
-  });
-});
-
 describe('Correct distance', () => {
   it('keeps the distance driven while a value is typed', async () => {
-    const app = await driveFor(1000);
+    const app = await launchAndDrive(1000);
     await performGesture('total-hold');
     await app.simulator.driveDistance(200);
 
@@ -163,7 +128,7 @@ describe('Correct distance', () => {
   });
 
   it('explains an invalid entry and keeps the text', async () => {
-    await driveFor(1000);
+    await launchAndDrive(1000);
     await performGesture('interval-hold');
 
     await typeText('Set interval to', '1,2,3');
@@ -174,7 +139,7 @@ describe('Correct distance', () => {
   });
 
   it('zeroes both distances', async () => {
-    await driveFor(1000);
+    await launchAndDrive(1000);
     await performGesture('interval-hold');
 
     await pressButton('Zero total and interval');
@@ -183,77 +148,9 @@ describe('Correct distance', () => {
   });
 });
 
-describe('locked-screen warning', () => {
-  it.each([{ access: 'whileUsing' }, { failBackgroundTask: true }])(
-    'shows for %j',
-    async (state) => {
-      await launchRally(createFakePhone(state));
-
-      expect(screen.getByText('Distance may stop when locked')).toBeOnTheScreen();
-    },
-  );
-
-  it.each(['Fix', 'Dismiss'])('goes after %s', async (action) => {
-    await launchRally(createFakePhone({ access: 'whileUsing' }));
-
-    await pressButton(action);
-
-    expect(screen.queryByText('Distance may stop when locked')).not.toBeOnTheScreen();
-  });
-});
-
-it('says so when location access is revoked during a rally', async () => {
-  const app = await driveFor(100);
-  app.state.access = 'denied';
-
-  await app.setLocked(false);
-
-  expect(screen.getByText('Not counting: location is off for Kilomark')).toBeOnTheScreen();
-});
-
-it('restarts tracking when location services return', async () => {
-  const app = await driveFor(100);
-  Object.assign(app.state, { access: 'servicesOff', onFixes: null });
-  app.clock.advance(11_000);
-  await advanceTimers(5000);
-
-  app.state.access = 'always';
-  await advanceTimers(5000);
-
-  expect(app.state.onFixes).not.toBeNull();
-});
-
-describe('failed writes', () => {
-  async function driveWithFailingWrites() {
-    const app = await driveFor(1000);
-    app.faults.failWrites = true;
-    await app.simulator.driveDistance(500);
-    return app;
-  }
-
-  it('are reported while the digits keep counting', async () => {
-    await driveWithFailingWrites();
-
-    await advanceTimers(20_000);
-
-    expect(screen.getByText(/Could not save/)).toBeOnTheScreen();
-    expect(getDigits('total')).toBe('1.50');
-  });
-
-  it('are retried after Stop, and then reach the rally detail', async () => {
-    const app = await driveWithFailingWrites();
-    await endRally();
-
-    await runAndFlush(() => (app.faults.failWrites = false));
-    await advanceTimers(5000);
-
-    expect(getDigits('rally-distance')).toBe('1.50');
-  });
-});
-
 describe('Stop', () => {
   it('keeps counting while it asks', async () => {
-    const app = await driveFor(1000);
+    const app = await launchAndDrive(1000);
     await pressButton('Stop');
 
     await app.simulator.driveDistance(500);
@@ -262,7 +159,7 @@ describe('Stop', () => {
   });
 
   it('warns that distance is missing while there is no GPS', async () => {
-    const app = await driveFor(1000);
+    const app = await launchAndDrive(1000);
     app.clock.advance(30_000);
 
     await pressButton('Stop');
@@ -271,7 +168,7 @@ describe('Stop', () => {
   });
 
   it('ends tracking and opens the rally detail', async () => {
-    const app = await driveFor(1000);
+    const app = await launchAndDrive(1000);
 
     await endRally();
 

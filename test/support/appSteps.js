@@ -15,9 +15,14 @@ import { insertTest, recordCompleteRally } from './testRally';
 
 const DAY_MS = 86_400_000;
 
-export async function openNoteForm(phone) {
+export async function launchAndDrive(distanceM, phone) {
   const app = await launchRally(phone);
-  await app.simulator.driveDistance(1000);
+  await app.simulator.driveDistance(distanceM);
+  return app;
+}
+
+export async function openNoteForm() {
+  const app = await launchAndDrive(1000);
   await pressButton('Co-pilot layout');
   await pressButton('Add note');
   return app;
