@@ -19,7 +19,7 @@ export function isDoubleTap(previousT, t) {
  * Runs the tripmeter rules for the current rally. There is one recorder per JavaScript runtime,
  * and it needs neither React nor Redux, because Android runs the location task without them.
  *
- * Taps return false when they are ignored. They never wait for the database.
+ * Taps resolve to false when they are ignored. They never wait for a write.
  *
  * `events` emits `change`, and `track` with the time of the earliest new or revised track point.
  */

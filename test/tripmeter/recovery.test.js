@@ -88,6 +88,16 @@ describe('while every write fails', () => {
     expect(await readTable('interval_resets')).toHaveLength(1);
   });
 
+  it('keeps every unwritten event in memory, for fixes that arrive 20 minutes late', async () => {
+    const { faults, recordFixes, getReading } = await startTestRally();
+    faults.failWrites = true;
+    await recordFixes([...createSteadyFixes(1, 100), ...createSteadyFixes(200, 1400)]);
+
+    await recordFixes(createSteadyFixes(101, 199));
+
+    expect(getReading()).toMatchObject({ totalM: expect.closeTo(28_000), uncountedM: 0 });
+  });
+
   it('stores the end of the rally afterwards', async () => {
     const { faults, recorder, readTable } = await driveWithFailingWrites(10);
     await recorder.stopRally();
