@@ -12,16 +12,19 @@ import { getBoundingCorners } from './region';
  * @property {number} endT Time of its last point.
  * @property {boolean} isFull A full chunk is simplified and never changes again.
  * @property {{ lat: number, lon: number }[]} positions
+ * @property {{ lat: number, lon: number }[]} overviewPositions
  * @property {{ lat: number, lon: number }[]} corners Its bounding box.
  */
 
 const MAX_CHUNK_LENGTH = 240;
 // About 1 m, which no zoom level shows under the width of the line.
 const SIMPLIFY_TOLERANCE_DEG = 1e-5;
+// About 30 m, for zoom levels at which that is one pixel or less.
+const OVERVIEW_TOLERANCE_DEG = 3e-4;
 
-function simplifyPositions(positions) {
+function simplifyPositions(positions, toleranceDeg) {
   const points = positions.map((position) => ({ x: position.lon, y: position.lat, position }));
-  return simplify(points, SIMPLIFY_TOLERANCE_DEG).map(({ position }) => position);
+  return simplify(points, toleranceDeg).map(({ position }) => position);
 }
 
 function openChunk(previous, { t, segmentIndex }) {
@@ -51,7 +54,8 @@ export function appendPoints(chunks, points) {
       ...chunk,
       isFull,
       endT: points[index - 1].t,
-      positions: isFull ? simplifyPositions(positions) : positions,
+      positions: isFull ? simplifyPositions(positions, SIMPLIFY_TOLERANCE_DEG) : positions,
+      overviewPositions: simplifyPositions(positions, OVERVIEW_TOLERANCE_DEG),
       corners: getBoundingCorners(positions),
     });
   }

@@ -5,11 +5,13 @@ import { getPathData } from '../../route';
 import { colors } from '../../theme';
 import { ROUTE_WIDTH } from './pinStyles';
 
-const RouteLine = memo(function RouteLine({ chunk, projection }) {
+const MAX_OVERVIEW_SCALE = 1 / 30;
+
+const RouteLine = memo(function RouteLine({ positions, projection }) {
   return (
     <Path
       testID="route-line"
-      d={getPathData(chunk.positions.map(projection.project))}
+      d={getPathData(positions.map(projection.project))}
       fill="none"
       stroke={colors.primary}
       strokeWidth={ROUTE_WIDTH}
@@ -43,7 +45,11 @@ export function SchematicCanvas({ viewport, projection, chunks, gridSpacing }) {
       <Path d={getGridPathData(viewport, gridSpacing)} stroke={colors.mapGrid} />
       <G transform={`matrix(${scale} 0 0 ${scale} ${offsetX} ${offsetY})`}>
         {visibleChunks.map((chunk) => (
-          <RouteLine key={chunk.key} chunk={chunk} projection={projection} />
+          <RouteLine
+            key={chunk.key}
+            positions={scale <= MAX_OVERVIEW_SCALE ? chunk.overviewPositions : chunk.positions}
+            projection={projection}
+          />
         ))}
       </G>
     </Svg>
