@@ -17,7 +17,6 @@ async function startPreview() {
     database: services.database,
     setControls: controls.setValues,
     advanceTime: simulator.advanceTime,
-    injectJump: simulator.injectJump,
     loadSampleRallies: () => loadSampleRallies(services),
   };
   // Browser tests and the screenshot script drive the simulator through this object.

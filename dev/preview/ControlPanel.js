@@ -17,6 +17,7 @@ const DRIVE_TOGGLES = {
   stopped: 'Stop the car',
   gpsLost: 'Lose GPS',
   poorAccuracy: 'Poor accuracy',
+  jump: 'Position jump',
 };
 const PHONE_TOGGLES = {
   locked: 'Lock the screen',
@@ -96,10 +97,7 @@ export function ControlPanel({ values, preview }) {
         A simulated car drives a mountain road from Sospel while a rally runs.
       </AppText>
       <ChipGroup title="Time">{renderChoices('speed', SPEED_LABELS, Number)}</ChipGroup>
-      <ChipGroup title="Drive">
-        {renderToggles(DRIVE_TOGGLES)}
-        <Chip label="Position jump" onPress={preview.injectJump} />
-      </ChipGroup>
+      <ChipGroup title="Drive">{renderToggles(DRIVE_TOGGLES)}</ChipGroup>
       <ChipGroup title="Phone">{renderToggles(PHONE_TOGGLES)}</ChipGroup>
       <ChipGroup title="Location access">
         {renderChoices('access', ACCESS_LABELS, String)}

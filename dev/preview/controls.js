@@ -8,6 +8,8 @@ const DEFAULT_CONTROLS = {
   stopped: false,
   gpsLost: false,
   poorAccuracy: false,
+  /** Moves the next fix 2 km sideways, then turns itself off. */
+  jump: false,
   locked: false,
   offline: false,
   failWrites: false,

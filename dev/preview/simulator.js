@@ -21,18 +21,17 @@ export function createSimulator(controls) {
   let tickedAt = performance.now();
   let onFixes = null;
   let undeliveredFixes = [];
-  let isJumpPending = false;
 
   function receiveFix() {
-    const { gpsLost, poorAccuracy, access } = controls.getValues();
+    const { gpsLost, poorAccuracy, jump, access } = controls.getValues();
     if (gpsLost || !['always', 'whileUsing'].includes(access)) return;
     const fix = measureFix(car, carT);
     undeliveredFixes.push({
       ...fix,
       ...(poorAccuracy && { accuracyM: POOR_ACCURACY_M }),
-      ...(isJumpPending && offsetPosition(fix, 90, JUMP_M)),
+      ...(jump && offsetPosition(fix, 90, JUMP_M)),
     });
-    isJumpPending = false;
+    if (jump) controls.setValues({ jump: false });
   }
 
   /** Moves the clock, drives the car while a rally is tracked, and delivers one batch of fixes. */
@@ -68,9 +67,6 @@ export function createSimulator(controls) {
     advanceTime,
     setFixListener(listener) {
       onFixes = listener;
-    },
-    injectJump() {
-      isJumpPending = true;
     },
   };
 }

@@ -25,7 +25,7 @@ export const colors = {
   onAccent: '#14100A',
 
   mapBackground: '#0F151E',
-  mapGrid: '#1A2230',
+  mapGrid: '#9AA7B817',
 };
 
 export const noteColors = {
