@@ -8,12 +8,12 @@ import { AppText } from '../AppText';
 const LABEL_WIDTH = 140;
 const LABEL_HEIGHT = 28;
 const SIDE_MARGIN = 56;
-const SCALE_BAR_AREA = { width: 170, height: 56 };
+const CONTROL_AREA = { left: 170, right: 130, height: 72 };
 
 /** A label near an edge would be cut off, or lie under the scale bar and the buttons. */
 function isClearOfEdges({ x, y }, { width, height, padding }) {
-  const maxY =
-    height - padding.bottom - (x < SCALE_BAR_AREA.width ? SCALE_BAR_AREA.height : LABEL_HEIGHT);
+  const isOverControls = x < CONTROL_AREA.left || x > width - CONTROL_AREA.right;
+  const maxY = height - padding.bottom - (isOverControls ? CONTROL_AREA.height : LABEL_HEIGHT);
   return x > SIDE_MARGIN && x < width - SIDE_MARGIN && y > padding.top && y < maxY;
 }
 

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
@@ -116,8 +117,8 @@ export function CockpitScreen() {
   const [size, handleLayout] = useLayoutSize();
   useExitWhenRallyEnds();
 
-  // Home and History read the rally's total before the cockpit covered them.
-  useEffect(() => () => dispatch(invalidateTags(['Rallies'])), [dispatch]);
+  // Home and History hold the total that they read before the cockpit covered them.
+  useFocusEffect(useCallback(() => () => dispatch(invalidateTags(['Rallies'])), [dispatch]));
 
   return (
     <View style={[styles.flexible, styles.opaque]} onLayout={handleLayout}>

@@ -21,7 +21,7 @@ export function StopDialog({ onClose }) {
 
   return (
     <AppDialog
-      title={t('stop.title', { distance: `${totalText} ${units}` })}
+      title={t('stop.title', { distance: `${totalText}\u00A0${units}` })}
       body={isGpsLost ? `${t('stop.body')} ${t('stop.gpsLost')}` : t('stop.body')}
       onDismiss={onClose}
     >
