@@ -29,9 +29,9 @@ const { values, positionals } = parseArgs({
 });
 
 async function runScenario(browser, previewUrl, name, phone, language) {
-  const { controls, run } = SCENARIOS[name];
+  const { run, ...options } = SCENARIOS[name];
   const scale = Number(values.scale);
-  const app = await openPreview(browser, previewUrl, { phone, language, controls, scale });
+  const app = await openPreview(browser, previewUrl, { ...options, phone, language, scale });
   const directory = `${positionals[0]}/${phone.width}x${phone.height}-${language}`;
   let imageCount = 0;
 

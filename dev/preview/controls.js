@@ -14,6 +14,7 @@ const DEFAULT_CONTROLS = {
   offline: false,
   failWrites: false,
   failDatabase: false,
+  failMap: false,
   cameraDenied: false,
 };
 

@@ -16,6 +16,10 @@ import { browserExportStore, createBrowserPhotoStore } from '../standIns/files';
 import { openGazetteerInMemory } from '../standIns/gazetteer';
 import { createPhoneStandIns } from '../standIns/phone';
 
+function FailingMap() {
+  throw new Error('The map failed to render');
+}
+
 /** @returns {Promise<import('../../src/services').Services>} */
 export async function createPreviewServices(controls, simulator) {
   const { clock } = simulator;
@@ -45,7 +49,7 @@ export async function createPreviewServices(controls, simulator) {
     system: { ...system, version, openSettings },
     clock,
     generateId: randomUUID,
-    MapView: SchematicMap,
+    MapView: controls.getValues().failMap ? FailingMap : SchematicMap,
     Pager: BrowserPager,
     WheelPicker: BrowserWheelPicker,
   };

@@ -1,29 +1,22 @@
 import WheelPicker from '@quidone/react-native-wheel-picker';
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-/**
- * In a browser the picker mounts blank unless it starts at its first item, so it gets its value
- * after the first layout, and reports nothing until it has scrolled there.
- */
-export function BrowserWheelPicker({ data, value, onValueChanging, onValueChanged, ...props }) {
-  const [hasLayout, setHasLayout] = useState(false);
-  const [hasArrived, setHasArrived] = useState(value === data[0].value);
+/** A browser ignores the picker's initial `contentOffset`, which leaves the wheel blank. */
+export function BrowserWheelPicker(props) {
+  const { data, value, itemHeight } = props;
+  const containerRef = useRef(null);
+  const [initialOffset] = useState(data.findIndex((item) => item.value === value) * itemHeight);
 
-  function handleChanging(event) {
-    if (hasArrived) onValueChanging(event);
-    else setHasArrived(event.item.value === value);
-  }
+  useLayoutEffect(() => {
+    const elements = [...containerRef.current.querySelectorAll('div')];
+    const list = elements.find((element) => getComputedStyle(element).overflowY === 'auto');
+    list.scrollTop = initialOffset;
+  }, [initialOffset]);
 
   return (
-    <View onLayout={() => setHasLayout(true)}>
-      <WheelPicker
-        {...props}
-        data={data}
-        value={hasLayout ? value : data[0].value}
-        onValueChanging={handleChanging}
-        onValueChanged={hasArrived ? onValueChanged : undefined}
-      />
+    <View ref={containerRef}>
+      <WheelPicker {...props} />
     </View>
   );
 }

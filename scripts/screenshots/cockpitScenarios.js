@@ -98,9 +98,19 @@ async function captureDatabaseError(app, capture) {
   await capture('database');
 }
 
+async function captureRenderError(app, capture) {
+  await app.startRally();
+  await app.tap('cockpit.map');
+  await capture('recovery');
+  // React logs the error that this scenario causes.
+  app.consoleErrors.length = 0;
+}
+
 export const cockpitScenarios = {
   home: { run: captureHome },
   driver: { run: captureDriverLayout },
   correction: { run: captureCorrection },
   error: { run: captureDatabaseError, controls: { failDatabase: true } },
+  // A development build would cover the screen with its own error overlay.
+  renderError: { run: captureRenderError, controls: { failMap: true }, isReleaseBuild: true },
 };

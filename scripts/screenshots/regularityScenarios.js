@@ -1,4 +1,5 @@
 import {
+  addTest,
   endRally,
   enterTest,
   setWaypointTime,
@@ -67,4 +68,22 @@ async function captureRegularity(app, capture) {
   await capture('list-empty-with-copy');
 }
 
-export const regularityScenarios = { regularity: { run: captureRegularity } };
+async function captureLongTimes(app, capture) {
+  await app.startRally();
+  await app.tap('cockpit.toRegularity');
+  await addTest(app, LONG_NAME, [6000, 6600, 7259]);
+  await tapChronometerAfter(app, 1);
+  await tapChronometerAfter(app, 6012.3);
+  await tapChronometerAfter(app, 400);
+  await app.tap('cockpit.pause');
+  await waitForMessageExpiry(app);
+  await capture('paused');
+  await tapChronometerAfter(app, 1500);
+  await tapChronometerAfter(app, 1);
+  await capture('results');
+}
+
+export const regularityScenarios = {
+  regularity: { run: captureRegularity },
+  longTimes: { run: captureLongTimes },
+};

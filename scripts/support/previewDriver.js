@@ -30,10 +30,9 @@ function createActions(page, t) {
     await page.mouse.up();
   }
 
-  /** Scrolls a wheel of the test editor to `value`, once it has moved to its initial value. */
+  /** Scrolls a wheel of the test editor to `value`. */
   async function turnWheel(field, value) {
     const wheel = page.getByRole('slider', { name: t(`testEditor.${field}`) });
-    await page.waitForTimeout(MESSAGE_GUARD_MS);
     await wheel.hover();
     const currentValue = Number(await wheel.getAttribute('aria-valuenow'));
     await page.mouse.wheel(0, (value - currentValue) * 48);
