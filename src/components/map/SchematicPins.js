@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { removeOverlaps } from '../../route';
-import { MIN_TOUCH_SIZE } from '../../theme';
+import { colors, MIN_TOUCH_SIZE } from '../../theme';
 import { Touchable } from '../Touchable';
 import { PIN_STYLES } from './pinStyles';
 
@@ -57,6 +57,8 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
+    // On Android, a tap passes through a view that has no background, and would drop a marker.
+    backgroundColor: colors.clearScrim,
   },
   inert: { pointerEvents: 'none' },
 });

@@ -27,8 +27,12 @@ function DeleteAction({ onPress }) {
 export function RallyRow({ rally, onOpen, onDelete }) {
   const { t, i18n } = useTranslation();
   const units = useSelector(selectUnits);
-  // The end of a swipe, or a tap that closes the swiped row, does not open the rally.
   const isSwipedRef = useRef(false);
+
+  // The end of a swipe, or a tap that closes the swiped row, does not open the rally.
+  function handleRowPress() {
+    if (!isSwipedRef.current) onOpen(rally);
+  }
 
   function renderDeleteAction(_progress, _translation, swipeable) {
     function handlePress() {
@@ -56,7 +60,7 @@ export function RallyRow({ rally, onOpen, onDelete }) {
           nativeEvent.actionName === 'delete' ? onDelete(rally) : onOpen(rally)
         }
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-        onPress={() => isSwipedRef.current || onOpen(rally)}
+        onPress={handleRowPress}
       >
         <RouteThumbnail thumbnail={rally.thumbnail} />
         <View style={styles.text}>
