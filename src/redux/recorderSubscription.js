@@ -61,9 +61,9 @@ function handleRecorderChange() {
 /** Changes when a write of the recorder affects what the cached reads show. */
 function selectStoredDataKey(state) {
   const status = selectRallyStatus(state);
-  const trip = selectTrip(state);
+  const { lat, lon } = selectTrip(state)?.firstPosition ?? {};
   const endedTotalM = status === 'ended' ? selectReading(state).totalM : null;
-  return [selectRally(state)?.id, status, Boolean(trip?.firstPosition), endedTotalM].join();
+  return [selectRally(state)?.id, status, lat, lon, endedTotalM].join();
 }
 
 /** Mirrors the recorder into the store and reacts to it. Returns the function that unsubscribes. */

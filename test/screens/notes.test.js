@@ -9,6 +9,7 @@ import {
   pressElement,
   typeText,
 } from '../support/renderApp';
+import { createFix } from '../support/straightRoad';
 
 async function typeNote(text = 'Gravel') {
   const app = await openNoteForm();
@@ -76,6 +77,19 @@ it('gives a note begun before the first fix that position', async () => {
   await pressButton('Save note');
 
   expect(await app.readTable('notes')).toMatchObject([firstPosition]);
+});
+
+it('shows the corrected position of a note after the first fix proves to be an outlier', async () => {
+  const app = await launchApp();
+  await pressButton('START');
+  await pressButton('Co-pilot layout');
+  await addNote('Quiz', '1731');
+  await app.deliverFixes([createFix(app.clock.now(), 0, { lat: 0, lon: 0 })]);
+
+  await app.simulator.driveDistance(20);
+  await pressButton(/1731/);
+
+  expect(screen.getByText('43.8778° N, 7.4478° E')).toBeOnTheScreen();
 });
 
 it('says that the position is the last known one while there is no GPS', async () => {
