@@ -51,6 +51,13 @@ async function captureMap(app, capture) {
   }
   await app.advanceSeconds(25);
   await capture('copilot');
+  await app.setControls({ gpsLost: true });
+  await app.advanceSeconds(12);
+  await app.tap('note.addTitle');
+  await capture('note-without-gps');
+  await app.tap('common.close');
+  await app.setControls({ gpsLost: false });
+  await app.advanceSeconds(2);
   await app.tap('cockpit.map');
   await app.findById('schematic-map').click({ position: { x: 110, y: 190 } });
   await capture('marker-dropped');

@@ -8,8 +8,8 @@ import { AppText } from './AppText';
 import { IconButton } from './Button';
 
 /**
- * Shown while mounted; render it after the `SheetBackground` that it covers. `keepsScreenVisible` leaves the
- * screen behind it undimmed.
+ * Shown while mounted; render it after the `SheetBackground` that it covers.
+ * `keepsScreenVisible` leaves the screen behind it undimmed.
  */
 export function BottomSheet({ title, keepsScreenVisible, onClose, children }) {
   const { t } = useTranslation();

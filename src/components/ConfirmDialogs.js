@@ -6,12 +6,14 @@ import { Button } from './Button';
 import { ErrorText } from './TextField';
 
 /** Runs `onDelete` on confirmation, and stays open with the reason if it rejects. */
-export function DeleteDialog({ title, body, onDelete, onClose }) {
+export function DeleteDialog({ title, body, onDelete, onDeleted, onClose }) {
   const { t } = useTranslation();
   const { runAction, isBusy, hasFailed } = useAsyncAction();
 
   async function handleDelete() {
-    if (await runAction(onDelete)) onClose();
+    if (!(await runAction(onDelete))) return;
+    onDeleted?.();
+    onClose();
   }
 
   return (

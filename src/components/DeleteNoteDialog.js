@@ -7,17 +7,12 @@ import { DeleteDialog } from './ConfirmDialogs';
 export function DeleteNoteDialog({ note, onDeleted, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-
-  async function handleDelete() {
-    await dispatch(deleteNote(note.id));
-    onDeleted();
-  }
-
   return (
     <DeleteDialog
       title={t('note.deleteTitle', { type: t(`pinTypes.${note.type}`) })}
       body={t(note.photoUri ? 'note.deleteBodyWithPhoto' : 'note.deleteBody')}
-      onDelete={handleDelete}
+      onDelete={() => dispatch(deleteNote(note.id))}
+      onDeleted={onDeleted}
       onClose={onClose}
     />
   );

@@ -7,17 +7,12 @@ import { DeleteDialog } from './ConfirmDialogs';
 export function DeleteRallyDialog({ rally, onDeleted, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-
-  async function handleDelete() {
-    await dispatch(deleteRallies([rally.id]));
-    onDeleted?.();
-  }
-
   return (
     <DeleteDialog
       title={t('common.deleteNamed', { name: rally.name })}
       body={t(rally.status === 'ended' ? 'deleteRally.body' : 'deleteRally.activeBody')}
-      onDelete={handleDelete}
+      onDelete={() => dispatch(deleteRallies([rally.id]))}
+      onDeleted={onDeleted}
       onClose={onClose}
     />
   );

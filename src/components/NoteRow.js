@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
 import { formatDistanceWithUnit, formatTimeOfDay } from '../format';
 import { selectUnits } from '../redux';
-import { useServices } from '../services';
 import { colors, NOTE_ICONS, noteColors, radii, spacing } from '../theme';
 import { AppText } from './AppText';
+import { NotePhoto } from './NotePhoto';
 import { Touchable } from './Touchable';
 
 const MARKER_COLORS = { main: colors.primary, container: colors.primaryContainer };
@@ -19,21 +19,6 @@ export function PinIcon({ kind }) {
     <View style={[styles.icon, { backgroundColor: container }]}>
       <Icon source={NOTE_ICONS[kind] ?? 'map-marker'} size={24} color={main} />
     </View>
-  );
-}
-
-export function NotePhoto({ fileName, style, ...imageProps }) {
-  const { t } = useTranslation();
-  const { photoStore } = useServices();
-  return (
-    <Image
-      source={{ uri: photoStore.getUri(fileName) }}
-      alt={t('note.photo')}
-      // Android would otherwise keep every full-size bitmap of a list in memory.
-      resizeMethod="resize"
-      style={[styles.photo, style]}
-      {...imageProps}
-    />
   );
 }
 
@@ -80,6 +65,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.message,
   },
   text: { flex: 1 },
-  photo: { borderRadius: radii.message, backgroundColor: colors.surfaceVariant },
   thumbnail: { width: 48, height: 48, borderRadius: 12 },
 });

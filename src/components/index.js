@@ -23,6 +23,7 @@ export * from './messages/MessageBar';
 export * from './messages/MessageRow';
 export * from './messages/useUndoMessage';
 export * from './NameDialog';
+export * from './NotePhoto';
 export * from './NoteRow';
 export * from './ResetButton';
 export * from './RunResults';

@@ -1,9 +1,5 @@
 import { insertRows } from './insertRows';
 
-function toRally(row) {
-  return row && { ...row, thumbnail: JSON.parse(row.thumbnail) };
-}
-
 export async function insertRally(connection, rally) {
   // Snapshots only speed up the replay of the rally being recorded.
   await connection.runAsync('DELETE FROM trip_snapshots');
@@ -16,8 +12,8 @@ export function readActiveRally(connection) {
   );
 }
 
-export async function readRally(connection, rallyId) {
-  return toRally(await connection.getFirstAsync('SELECT * FROM rallies WHERE id = ?', [rallyId]));
+export function readRally(connection, rallyId) {
+  return connection.getFirstAsync('SELECT * FROM rallies WHERE id = ?', [rallyId]);
 }
 
 /** Newest first. `thumbnail` stays JSON text, so that only the rows on screen are parsed. */
@@ -35,7 +31,7 @@ export async function readStorageSummary(connection) {
      FROM rallies`,
   );
   const latestRally = await connection.getFirstAsync(
-    `SELECT id, name, endedAt, endReason, totalM
+    `SELECT id, name, endedAt, endReason
      FROM rallies ORDER BY startedAt DESC, rowid DESC LIMIT 1`,
   );
   return { ...totals, latestRally };

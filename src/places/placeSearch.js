@@ -1,3 +1,4 @@
+import { memoizeAsync } from '../memoizeAsync';
 import { readLargestPlaces, readNearbyNames, readPrefixMatches, readRegion } from './gazetteer';
 import { normalizePlaceName } from './normalizePlaceName';
 import { rankPlaces } from './ranking';
@@ -14,15 +15,7 @@ const MAX_RESULT_COUNT = 5;
 
 /** The gazetteer opens on first use, so nothing else ever waits for it. */
 export function createPlaceSearch({ openGazetteer, isOffline }) {
-  let connectionPromise = null;
-
-  function getConnection() {
-    connectionPromise ??= openGazetteer().catch((error) => {
-      connectionPromise = null;
-      throw error;
-    });
-    return connectionPromise;
-  }
+  const getConnection = memoizeAsync(openGazetteer);
 
   async function findPlaces(searchKey, position) {
     const connection = await getConnection();

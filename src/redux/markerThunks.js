@@ -1,14 +1,7 @@
 import { markerRepository } from '../database';
 import { offerUndo, showToast } from './messagesSlice';
-import { invalidateTags } from './queries';
+import { writeAndInvalidate } from './queries';
 import { selectRally } from './tripSlice';
-
-function writeMarkers(write) {
-  return async (dispatch, _, { database }) => {
-    await database.write(write);
-    dispatch(invalidateTags(['Markers']));
-  };
-}
 
 export function dropMarker({ lat, lon }) {
   return async (dispatch, getState, { clock, generateId, feedback, i18n }) => {
@@ -16,7 +9,9 @@ export function dropMarker({ lat, lon }) {
     const marker = { id: generateId(), rallyId, lat, lon, createdAt: clock.now() };
     try {
       await dispatch(
-        writeMarkers((connection) => markerRepository.insertMarker(connection, marker)),
+        writeAndInvalidate('Markers', (connection) =>
+          markerRepository.insertMarker(connection, marker),
+        ),
       );
     } catch {
       dispatch(showToast('errors.markerNotSaved'));
@@ -29,11 +24,13 @@ export function dropMarker({ lat, lon }) {
 }
 
 export function labelMarker(markerId, label) {
-  return writeMarkers((connection) =>
+  return writeAndInvalidate('Markers', (connection) =>
     markerRepository.labelMarker(connection, markerId, label || null),
   );
 }
 
 export function deleteMarker(markerId) {
-  return writeMarkers((connection) => markerRepository.deleteMarker(connection, markerId));
+  return writeAndInvalidate('Markers', (connection) =>
+    markerRepository.deleteMarker(connection, markerId),
+  );
 }

@@ -3,7 +3,7 @@ import { getGpsStatus } from '../tripmeter';
 import { deleteUnusedFiles } from './fileThunks';
 import { showToast } from './messagesSlice';
 import { draftChanged, draftClosed, draftOpened, selectNoteDraft } from './noteDraftSlice';
-import { invalidateTags } from './queries';
+import { writeAndInvalidate } from './queries';
 
 /** The note takes its position and distances now, however long the form stays open. */
 export function openNewNote() {
@@ -38,18 +38,11 @@ export function closeNoteDraft() {
   };
 }
 
-function writeNotes(write) {
-  return async (dispatch, _, { database }) => {
-    await database.write(write);
-    dispatch(invalidateTags(['Notes']));
-  };
-}
-
 export function saveNoteDraft() {
   return (dispatch, getState, { recorder, clock }) => {
     const { note } = selectNoteDraft(getState());
     return dispatch(
-      writeNotes((connection) => {
+      writeAndInvalidate('Notes', (connection) => {
         const { rally, trip } = recorder.getState() ?? {};
         const isPositionPending = note.lat === null && rally?.id === note.rallyId;
         return noteRepository.upsertNote(connection, {
@@ -65,7 +58,9 @@ export function saveNoteDraft() {
 
 export function deleteNote(noteId) {
   return async (dispatch) => {
-    await dispatch(writeNotes((connection) => noteRepository.deleteNote(connection, noteId)));
+    await dispatch(
+      writeAndInvalidate('Notes', (connection) => noteRepository.deleteNote(connection, noteId)),
+    );
     await dispatch(deleteUnusedFiles());
   };
 }

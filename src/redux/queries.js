@@ -49,6 +49,15 @@ export const queries = createApi({
 });
 
 export const { invalidateTags } = queries.util;
+
+/** Awaits `write` in one transaction, then refreshes the reads of `tag`. Rejects if it fails. */
+export function writeAndInvalidate(tag, write) {
+  return async (dispatch, _, { database }) => {
+    await database.write(write);
+    dispatch(invalidateTags([tag]));
+  };
+}
+
 export const {
   useCopyableTestsQuery,
   useMarkersQuery,

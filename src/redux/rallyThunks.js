@@ -1,13 +1,12 @@
 import { rallyRepository } from '../database';
 import { EXPORT_FORMATS, getExportFileName } from '../export';
 import { deleteUnusedFiles } from './fileThunks';
-import { invalidateTags } from './queries';
+import { invalidateTags, writeAndInvalidate } from './queries';
 
 export function renameRally(rallyId, name) {
-  return async (dispatch, _, { database }) => {
-    await database.write((connection) => rallyRepository.renameRally(connection, rallyId, name));
-    dispatch(invalidateTags(['Rallies']));
-  };
+  return writeAndInvalidate('Rallies', (connection) =>
+    rallyRepository.renameRally(connection, rallyId, name),
+  );
 }
 
 export function deleteRallies(rallyIds) {

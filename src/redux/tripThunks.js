@@ -44,12 +44,12 @@ export function stopRally() {
 
 /**
  * Runs an undoable tap and offers its undo. `getMessage` receives the reading before the tap, the
- * units, and the reading after it. Resolves to false if the recorder ignored the tap.
+ * units, and the reading after it.
  */
 function recordUndoableTap(recordTap, icon, getMessage) {
   return async (dispatch, getState, { recorder, i18n }) => {
     const reading = recorder.getReading();
-    if (!(await recordTap(recorder))) return false;
+    if (!(await recordTap(recorder))) return;
     const [translationKey, distance] = getMessage(
       reading,
       selectUnits(getState()),
@@ -57,7 +57,6 @@ function recordUndoableTap(recordTap, icon, getMessage) {
     );
     dispatch(confirmTap());
     dispatch(offerUndo({ kind: 'trip', icon, text: i18n.t(translationKey, { distance }) }));
-    return true;
   };
 }
 

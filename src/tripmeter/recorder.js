@@ -1,6 +1,7 @@
 import EventEmitter from 'eventemitter3';
 
 import { createPendingWrites, rallyRepository } from '../database';
+import { memoizeAsync } from '../memoizeAsync';
 import { getEarliestT } from './eventLog';
 import { normalizeFix } from './fixEvaluation';
 import { getIdleExpiry } from './idle';
@@ -28,7 +29,6 @@ export function createRecorder({ database, clock, generateId }) {
   const pendingWrites = createPendingWrites(database);
   /** An ended rally stays here until the next one starts, so that it still takes late fixes. */
   let session = null;
-  let openPromise = null;
   /** Fixes that wait for the active rally to load. */
   let unappliedFixes = [];
 
@@ -52,13 +52,7 @@ export function createRecorder({ database, clock, generateId }) {
   }
 
   /** Loads the active rally once. A failed attempt is repeated by the next call. */
-  function open() {
-    openPromise ??= loadActiveRally().catch((error) => {
-      openPromise = null;
-      throw error;
-    });
-    return openPromise;
-  }
+  const open = memoizeAsync(loadActiveRally);
 
   function isActive() {
     return session !== null && session.getReading().status !== 'ended';

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -13,8 +12,8 @@ import { Button, IconButton } from '../Button';
 import { DeleteDialog } from '../ConfirmDialogs';
 import { DeleteNoteDialog } from '../DeleteNoteDialog';
 import { NameDialog } from '../NameDialog';
-import { NotePhoto, PinIcon } from '../NoteRow';
-import { Touchable } from '../Touchable';
+import { NotePhotoButton } from '../NotePhoto';
+import { PinIcon } from '../NoteRow';
 
 function PinCardFrame({ kind, title, details, editLabel, onEdit, onDelete, onClose, children }) {
   const { t } = useTranslation();
@@ -48,7 +47,6 @@ function PinCardFrame({ kind, title, details, editLabel, onEdit, onDelete, onClo
 
 function NoteCard({ note, onClose }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const units = useSelector(selectUnits);
   const openNoteForm = useOpenNoteForm();
   const [isDeleting, setIsDeleting] = useState(false);
@@ -69,14 +67,7 @@ function NoteCard({ note, onClose }) {
       {note.photoUri || note.text ? (
         <ScrollView style={styles.body} contentContainerStyle={styles.bodyContent}>
           {note.text ? <AppText variant="bodyStrong">{note.text}</AppText> : null}
-          {note.photoUri ? (
-            <Touchable
-              aria-label={t('note.viewPhoto')}
-              onPress={() => navigation.navigate('Photo', { fileName: note.photoUri })}
-            >
-              <NotePhoto fileName={note.photoUri} style={styles.photo} />
-            </Touchable>
-          ) : null}
+          {note.photoUri ? <NotePhotoButton fileName={note.photoUri} style={styles.photo} /> : null}
         </ScrollView>
       ) : null}
       {isDeleting ? (

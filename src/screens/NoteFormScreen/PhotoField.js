@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { Button, ErrorText, IconButton, NotePhoto, Touchable } from '../../components';
+import { Button, ErrorText, IconButton, NotePhotoButton } from '../../components';
 import { useAsyncAction } from '../../hooks';
 import { draftChanged, pickNotePhoto } from '../../redux';
 import { useServices } from '../../services';
@@ -15,15 +14,9 @@ const SOURCE_ICONS = { camera: 'camera-outline', library: 'image-outline' };
 function AttachedPhoto({ fileName }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
   return (
     <View>
-      <Touchable
-        aria-label={t('note.viewPhoto')}
-        onPress={() => navigation.navigate('Photo', { fileName })}
-      >
-        <NotePhoto fileName={fileName} style={styles.photo} />
-      </Touchable>
+      <NotePhotoButton fileName={fileName} style={styles.photo} />
       <IconButton
         variant="secondary"
         icon="trash-can-outline"

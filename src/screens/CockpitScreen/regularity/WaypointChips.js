@@ -39,7 +39,7 @@ function WaypointChip({ result: { index, targetMs, hit, isMissed }, width, isCom
   );
 }
 
-/** A range of the waypoints that always includes the latest delta and the next target. */
+/** A range of the waypoints that includes the last two passed and the next target. */
 export function WaypointChips({ run, width, isCompact }) {
   const results = getWaypointResults(run);
   const preferredStart = (run.nextWaypointIndex ?? 0) - VISIBLE_PAST_COUNT;
