@@ -3,7 +3,13 @@ import { createSlice } from '@reduxjs/toolkit';
 /** The note form's content. Persisted, because Android may end the app while the camera is open. */
 export const noteDraftSlice = createSlice({
   name: 'noteDraft',
-  initialState: { note: null, isNew: false, isDirty: false, isPositionStale: false },
+  initialState: {
+    note: null,
+    isNew: false,
+    isDirty: false,
+    isPositionStale: false,
+    usesFirstPosition: false,
+  },
   reducers: {
     draftOpened: (_, { payload }) => ({ ...noteDraftSlice.getInitialState(), ...payload }),
     draftChanged(state, { payload }) {

@@ -23,7 +23,11 @@ export function openNewNote() {
       createdAt: clock.now(),
     };
     const isPositionStale = getGpsStatus(lastFixReceivedAt, clock.now()) === 'lost';
-    dispatch(draftOpened({ note, isNew: true, isPositionStale }));
+    // The first position can still arrive, or replace an outlier, while the form is open.
+    const { firstPosition } = trip;
+    const usesFirstPosition =
+      firstPosition === null || (firstPosition.lat === note.lat && firstPosition.lon === note.lon);
+    dispatch(draftOpened({ note, isNew: true, isPositionStale, usesFirstPosition }));
   };
 }
 
@@ -40,14 +44,13 @@ export function closeNoteDraft() {
 
 export function saveNoteDraft() {
   return (dispatch, getState, { recorder, clock }) => {
-    const { note } = selectNoteDraft(getState());
+    const { note, usesFirstPosition } = selectNoteDraft(getState());
     return dispatch(
       writeAndInvalidate('Notes', (connection) => {
         const { rally, trip } = recorder.getState() ?? {};
-        const isPositionPending = note.lat === null && rally?.id === note.rallyId;
         return noteRepository.upsertNote(connection, {
           ...note,
-          ...(isPositionPending && trip.firstPosition),
+          ...(usesFirstPosition && rally?.id === note.rallyId && trip.firstPosition),
           text: note.text.trim(),
           updatedAt: clock.now(),
         });

@@ -92,6 +92,19 @@ it('shows the corrected position of a note after the first fix proves to be an o
   expect(screen.getByText('43.8778° N, 7.4478° E')).toBeOnTheScreen();
 });
 
+it('does not save a note at an outlier that was corrected while the form was open', async () => {
+  const app = await launchApp();
+  await pressButton('START');
+  await pressButton('Co-pilot layout');
+  await app.deliverFixes([createFix(app.clock.now(), 0, { lat: 0, lon: 0 })]);
+  await pressButton('Add note');
+  await app.simulator.driveDistance(20);
+
+  await pressButton('Save note');
+
+  expect(await app.readTable('notes')).toMatchObject([app.simulator.getPosition()]);
+});
+
 it('says that the position is the last known one while there is no GPS', async () => {
   const app = await openNoteForm();
   await pressButton('Close');
