@@ -31,6 +31,8 @@ async function captureNoteForm(app, capture) {
   await app.tap('cockpit.map');
   await app.tapButton(new RegExp(`^${app.t('pinTypes.hazard')}`));
   await capture('long-note-pin');
+  await app.findButton(app.t('note.viewPhoto')).last().scrollIntoViewIfNeeded();
+  await capture('pin-photo');
   await app.tap('common.edit');
   await app.tap('note.delete');
   await capture('delete');
